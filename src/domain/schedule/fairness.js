@@ -1,0 +1,51 @@
+import groupBy from 'lodash/groupBy.js';
+import { isAway } from './attendance.js';
+import { lastRound, playersOf } from './match.js';
+
+function countMeetings(couples) {
+  const counts = new Map();
+  for (const [one, other] of couples) {
+    const key = JSON.stringify(one < other ? [one, other] : [other, one]);
+    counts.set(key, (counts.get(key) ?? 0) + 1);
+  }
+  return [...counts.values()];
+}
+
+const opponentsIn = ({ sideA, sideB }) => sideA.flatMap(one => sideB.map(other => [one, other]));
+
+/** `members` is one player, or the two of a fixed pair, who are away when either is. */
+function attendanceOf(members, onCourtByRound) {
+  let played = 0;
+  let wait = 0;
+  let longestWait = 0;
+  onCourtByRound.forEach((onCourt, index) => {
+    const plays = onCourt.has(members[0].id);
+    played += plays ? 1 : 0;
+    wait = plays || members.some(member => isAway(member, index + 1)) ? 0 : wait + 1;
+    longestWait = Math.max(longestWait, wait);
+  });
+  return { played, longestWait };
+}
+
+/** The figures that tell an organizer how fair a schedule is. */
+export function describeFairness({ pairing, entrants, pairs, matches }) {
+  const fixed = pairing === 'fixed';
+  const byRound = groupBy(matches, 'round');
+  const rounds = Array.from({ length: lastRound(matches) }, (_, index) => byRound[index + 1] ?? []);
+  const onCourtByRound = rounds.map(round => new Set(round.flatMap(playersOf)));
+  const units = fixed
+    ? pairs.map(pair => entrants.filter(entrant => pair.entrantIds.includes(entrant.id)))
+    : entrants.map(entrant => [entrant]);
+  const records = units.map(members => attendanceOf(members, onCourtByRound));
+  const played = records.map(record => record.played);
+  const sides = fixed ? [] : matches.flatMap(match => [match.sideA, match.sideB]);
+  return {
+    rounds: rounds.length,
+    courtsUsed: Math.max(0, ...rounds.map(round => round.length)),
+    fewestMatches: Math.min(matches.length, ...played),
+    mostMatches: Math.max(0, ...played),
+    repeatedPartners: sides.length - countMeetings(sides).length,
+    mostOpposed: Math.max(0, ...countMeetings(matches.flatMap(opponentsIn))),
+    longestWait: Math.max(0, ...records.map(record => record.longestWait)),
+  };
+}

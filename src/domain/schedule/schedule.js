@@ -1,0 +1,36 @@
+import { planFixed } from './fixed/plan.js';
+import { isStarted, lastRound } from './match.js';
+import { createRandom } from './random.js';
+import { planRotating } from './rotating/plan.js';
+import { inputProblem } from './validate.js';
+
+function* plan(input, isReplan) {
+  const error = inputProblem(input, isReplan);
+  if (error) {
+    return { error };
+  }
+  const matches = isReplan ? input.matches : [];
+  const askedRound = Math.min(input.fromRound ?? 1, lastRound(matches) + 1);
+  const request = {
+    ...input,
+    matches,
+    firstOpenRound: Math.max(lastRound(matches.filter(isStarted)) + 1, askedRound),
+    random: createRandom(input.seed ?? 0),
+  };
+  return yield* input.pairing === 'fixed' ? planFixed(request) : planRotating(request);
+}
+
+/** Yields every few milliseconds and returns the result. Given `matches`, it is a replan. */
+export const scheduleSteps = input => plan(input, Boolean(input?.matches));
+
+export function runSteps(steps) {
+  let step = steps.next();
+  while (!step.done) {
+    step = steps.next();
+  }
+  return step.value;
+}
+
+export const generateSchedule = input => runSteps(plan(input, false));
+
+export const replanSchedule = input => runSteps(plan(input, true));
