@@ -13,3 +13,13 @@ export const isAway = (entrant, round) =>
 /** The round from which an entrant is gone until further notice, or Infinity. */
 export const leavingRound = entrant =>
   Math.min(...(entrant.away ?? []).filter(isOpen).map(span => span.from));
+
+/** Most rounds in a row that anyone sits out. One spare round lets crowded groups mix. */
+export function waitLimit(playerCount, courts) {
+  const playing = 4 * usableCourts(playerCount, courts);
+  const resting = playerCount - playing;
+  return Math.ceil(resting / playing) + (2 * resting > playing ? 1 : 0);
+}
+
+export const tooFewError = round =>
+  `At least 4 players are required, and round ${round} would have fewer`;

@@ -9,3 +9,7 @@ export function positionBalance(entrants) {
   const missing = count > 0 ? { position: backs < fronts ? 'back' : 'front', count } : null;
   return { backs, fronts, eithers, missing };
 }
+
+/** Orders two entrants as [back, front], leaving them as they are when that fits. */
+export const backFirst = ([one, other]) =>
+  one.position === 'front' || other.position === 'back' ? [other, one] : [one, other];

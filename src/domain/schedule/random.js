@@ -1,4 +1,4 @@
-/* eslint-disable no-bitwise -- 32-bit integer arithmetic is exact in every engine. */
+// Only 32-bit integer arithmetic is used, which is exact in every engine.
 
 function hashSeed(seed) {
   const text = String(seed);

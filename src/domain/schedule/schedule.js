@@ -1,20 +1,31 @@
 import { planFixed } from './fixed/plan.js';
-import { isStarted, lastRound } from './match.js';
+import { inPlayingOrder, isStarted, lastRound } from './match.js';
 import { createRandom } from './random.js';
 import { planRotating } from './rotating/plan.js';
 import { inputProblem } from './validate.js';
+
+/** The first round that may be planned again. Those before it are under way. */
+const firstOpenRound = (matches, fromRound) =>
+  Math.max(
+    lastRound(matches.filter(isStarted)) + 1,
+    Math.min(fromRound ?? 1, lastRound(matches) + 1),
+  );
 
 function* plan(input, isReplan) {
   const error = inputProblem(input, isReplan);
   if (error) {
     return { error };
   }
-  const matches = isReplan ? input.matches : [];
-  const askedRound = Math.min(input.fromRound ?? 1, lastRound(matches) + 1);
+  const matches = isReplan ? [...input.matches].sort(inPlayingOrder) : [];
+  const { entrants, pairs, courts, rounds, positionSplit } = input;
   const request = {
-    ...input,
+    entrants,
+    pairs,
+    courts,
+    rounds,
+    positionSplit,
     matches,
-    firstOpenRound: Math.max(lastRound(matches.filter(isStarted)) + 1, askedRound),
+    firstOpenRound: isReplan ? firstOpenRound(matches, input.fromRound) : 1,
     random: createRandom(input.seed ?? 0),
   };
   return yield* input.pairing === 'fixed' ? planFixed(request) : planRotating(request);

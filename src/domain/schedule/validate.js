@@ -2,7 +2,7 @@ import { LIMITS } from '../limits.js';
 import { playersOf } from './match.js';
 import { POSITION_ERROR, positionBalance } from './positions.js';
 
-export const TOO_FEW_ERROR = 'At least 2 pairs and at least 4 players are required';
+const TOO_FEW_ERROR = 'At least 2 pairs and at least 4 players are required';
 
 const MOST_PAIRS = LIMITS.players.max / 2;
 /** Room for the largest round robin on one court, and for the rounds that absences leave empty. */
@@ -92,7 +92,10 @@ function pairPositionsProblem({ pairs }, byId) {
   return null;
 }
 
-function matchesProblem({ matches }, byId) {
+function matchesProblem({ pairing, matches, fromRound }, byId) {
+  if (isGiven(fromRound) && !isRound(fromRound)) {
+    return 'The round to plan from must be a round number';
+  }
   if (!Array.isArray(matches)) {
     return 'Planning again needs the list of matches so far';
   }
@@ -100,6 +103,9 @@ function matchesProblem({ matches }, byId) {
   for (const match of matches) {
     if (!isRound(match?.round) || !isWithin(match.court, LIMITS.courts)) {
       return 'Every match needs a round and a court';
+    }
+    if (pairing === 'rotating' && match.round > LIMITS.rounds.max) {
+      return rangeProblem('Rounds', match.round, LIMITS.rounds);
     }
     if (!isCouple(match.sideA, byId) || !isCouple(match.sideB, byId)) {
       return `A match in round ${match.round} has a player who is not in this session`;

@@ -1,0 +1,72 @@
+import { AWAY, RESTING } from './board.js';
+import { fitsSeat } from './roles.js';
+
+export const UNFAIR = -1;
+export const NOT_REPAID = -2;
+
+/**
+ * Lets the search change who rests without making the rests less fair. A player gives a seat to
+ * someone who has played less, and takes one back in the round where the other would draw level.
+ */
+export function createRests({ seats, roundOf, seatOf, firstRound, put }, rota) {
+  const roundCount = seatOf.length;
+  const byRound = pick => [...Array(firstRound).fill(null), ...rota.map(pick)];
+  const loads = byRound(round => [...round.loads]);
+  const limits = byRound(round => round.limits);
+  const roles = byRound(round => round.roles);
+  const benches = byRound(({ present, lineUp }) => present.filter(one => !lineUp.includes(one)));
+  const recent = [...rota[rota.length - 1].recent];
+
+  function mayRest(player, round, playsInstead) {
+    let first = round;
+    while (first > 0 && first - 1 !== playsInstead && seatOf[first - 1][player] === RESTING) {
+      first--;
+    }
+    let last = round;
+    do {
+      if (last - first >= limits[last][player]) {
+        return false;
+      }
+      last++;
+    } while (last < roundCount && last !== playsInstead && seatOf[last][player] === RESTING);
+    return true;
+  }
+
+  /** The later seat that `taker` must hand over in return for `seat`, NOT_REPAID or UNFAIR. */
+  function seatInReturn(seat, taker) {
+    const giver = seats[seat];
+    const round = roundOf[seat];
+    let later = round;
+    while (later < roundCount && loads[later][giver] > loads[later][taker]) {
+      later++;
+      if (later < roundCount && (seatOf[later][giver] === AWAY || seatOf[later][taker] === AWAY)) {
+        return UNFAIR;
+      }
+    }
+    if (later === round || !fitsSeat(roles[round][taker], seat) || !mayRest(giver, round, later)) {
+      return UNFAIR;
+    }
+    if (later === roundCount) {
+      return recent[giver] > recent[taker] ? NOT_REPAID : UNFAIR;
+    }
+    const returned = seatOf[later][taker];
+    return fitsSeat(roles[later][giver], returned) && mayRest(taker, later, round)
+      ? returned
+      : UNFAIR;
+  }
+
+  function bringOn(seat, player) {
+    const bench = benches[roundOf[seat]];
+    const benched = seats[seat];
+    bench[bench.indexOf(player)] = benched;
+    for (let round = roundOf[seat]; round < roundCount; round++) {
+      loads[round][benched]--;
+      loads[round][player]++;
+    }
+    recent[benched]--;
+    recent[player]++;
+    put(seat, player);
+  }
+
+  return { benches, seatInReturn, bringOn };
+}
