@@ -1,0 +1,11 @@
+import { AppRegistry } from 'react-native';
+import App from '../App';
+import { name } from '../app.json';
+import { launch } from '../src/launch';
+import './page.css';
+
+AppRegistry.registerComponent(name, () => App);
+AppRegistry.runApplication(name, {
+  rootTag: document.getElementById('root'),
+  initialProps: launch(),
+});
