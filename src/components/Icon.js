@@ -1,0 +1,8 @@
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { color } from '../theme/theme';
+
+const Icon = ({ name, size = 22, tone = 'text' }) => (
+  <MaterialDesignIcons name={name} size={size} color={color[tone]} aria-hidden />
+);
+
+export default Icon;

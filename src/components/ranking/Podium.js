@@ -1,0 +1,87 @@
+import groupBy from 'lodash/groupBy';
+import { StyleSheet, View } from 'react-native';
+import { color, radius, space } from '../../theme/theme';
+import { formatRecord } from '../../utils/format';
+import Avatar from '../Avatar';
+import Icon from '../Icon';
+import Txt from '../Txt';
+
+export const MEDALS = { 1: 'gold', 2: 'silver', 3: 'bronze' };
+
+const STEP_HEIGHTS = { 1: 56, 2: 44, 3: 32 };
+const NAMES_SHOWN = 3;
+
+const Step = ({ rank, rows }) => {
+  const tone = MEDALS[rank];
+  const shown = rows.slice(0, NAMES_SHOWN);
+  return (
+    <View style={styles.place}>
+      {rank === 1 && <Icon name="crown" tone={tone} />}
+      <View style={styles.faces}>
+        {shown.map(row => (
+          <Avatar
+            key={row.id}
+            name={row.label}
+            width={rows.length > 1 ? 30 : 52}
+            tone={tone}
+            ringed
+          />
+        ))}
+      </View>
+      {shown.map(row => (
+        <Txt key={row.id} kind="label" centered numberOfLines={2} style={styles.name}>
+          {row.label}
+        </Txt>
+      ))}
+      <Txt kind="caption" tone="muted" centered>
+        {rows.length > NAMES_SHOWN && `+${rows.length - NAMES_SHOWN} more · `}
+        {formatRecord(rows[0])}
+      </Txt>
+      <View style={[styles.step, { height: STEP_HEIGHTS[rank], borderTopColor: color[tone] }]}>
+        <Txt kind="heading" tone={tone} allowFontScaling={false}>
+          {rank}
+        </Txt>
+      </View>
+    </View>
+  );
+};
+
+/** The first three ranks. Those who share a rank share its step. The rows below say it all aloud. */
+const Podium = ({ rows }) => {
+  const placed = groupBy(
+    rows.filter(row => MEDALS[row.rank] && row.winRate !== null),
+    'rank',
+  );
+  const ranks = [2, 1, 3].filter(rank => placed[rank]);
+  if (!ranks.length) return null;
+  return (
+    <View aria-hidden testID="podium" style={styles.podium}>
+      {ranks.map(rank => (
+        <Step key={rank} rank={rank} rows={placed[rank]} />
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  podium: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    gap: space.xs,
+    marginBottom: space.sm,
+  },
+  place: { flex: 1, minWidth: 0, maxWidth: 200, alignItems: 'center', gap: space.xs },
+  faces: { flexDirection: 'row' },
+  name: { alignSelf: 'stretch' },
+  step: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderTopWidth: 3,
+    borderRadius: radius.badge,
+    backgroundColor: color.raised,
+  },
+});
+
+export default Podium;
