@@ -1,0 +1,65 @@
+import isEqual from 'lodash/isEqual';
+import { memo, useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import Avatar from '../../../components/Avatar';
+import Captioned from '../../../components/Captioned';
+import Card from '../../../components/Card';
+import List from '../../../components/List';
+import { openSheet } from '../../../components/overlay/overlays';
+import Txt from '../../../components/Txt';
+import { playerRecords } from '../../../domain';
+import { layout } from '../../../theme/theme';
+import {
+  counted,
+  formatRecord,
+  formatScore,
+  withPosition,
+  withPresence,
+} from '../../../utils/format';
+import EntrantSheet from '../components/EntrantSheet';
+import { selectSelf } from '../sessionsSlice';
+import { useSession } from '../useSession';
+
+const EntrantRow = memo(({ sessionId, record, positionSplit, marked }) => {
+  const points = formatScore(record.scored, record.conceded);
+  const figures = `Points ${points} · ${counted(record.rests, 'rest')}`;
+  return (
+    <Card
+      label={`${withPresence(record)}, ${formatRecord(record)}, ${figures}`}
+      marked={marked}
+      onPress={() => openSheet(<EntrantSheet sessionId={sessionId} entrantId={record.id} />)}
+      style={layout.row}
+    >
+      <Avatar name={record.label} tone={record.presence === 'here' ? 'accent' : 'muted'} />
+      <Captioned
+        title={withPresence(record)}
+        caption={withPosition(figures, positionSplit && record.position)}
+      />
+      <Txt kind="large" tone="accent">
+        {formatRecord(record)}
+      </Txt>
+    </Card>
+  );
+}, isEqual);
+
+const EntrantsScreen = ({ route }) => {
+  const { sessionId } = route.params;
+  const session = useSession(sessionId);
+  const selfId = useSelector(state => selectSelf(state, sessionId));
+  const records = useMemo(() => playerRecords(session), [session]);
+  return (
+    <List
+      data={records}
+      renderItem={({ item }) => (
+        <EntrantRow
+          sessionId={sessionId}
+          record={item}
+          positionSplit={session.positionSplit}
+          marked={item.id === selfId}
+        />
+      )}
+    />
+  );
+};
+
+export default EntrantsScreen;

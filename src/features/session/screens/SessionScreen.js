@@ -1,0 +1,78 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { memo, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import Banner from '../../../components/Banner';
+import Button from '../../../components/Button';
+import IconButton from '../../../components/IconButton';
+import { closeSheet, openSheet } from '../../../components/overlay/overlays';
+import Screen from '../../../components/Screen';
+import { TAB_NAVIGATOR } from '../../../navigation/TabBar';
+import { space } from '../../../theme/theme';
+import LeaveButton from '../../sharing/components/LeaveButton';
+import SharingBar from '../../sharing/components/SharingBar';
+import OrganizerMenu from '../components/OrganizerMenu';
+import Progress from '../components/Progress';
+import { selectIsOrganizer, selectSession } from '../sessionsSlice';
+import EntrantsScreen from './EntrantsScreen';
+import LiveRankingScreen from './LiveRankingScreen';
+import ScheduleScreen from './ScheduleScreen';
+
+const Tabs = createBottomTabNavigator();
+
+const SessionTabs = memo(params => (
+  <Tabs.Navigator {...TAB_NAVIGATOR} backBehavior="none">
+    <Tabs.Screen name="Schedule" component={ScheduleScreen} initialParams={params} />
+    <Tabs.Screen name="Ranking" component={LiveRankingScreen} initialParams={params} />
+    <Tabs.Screen name="Players" component={EntrantsScreen} initialParams={params} />
+  </Tabs.Navigator>
+));
+
+const SessionScreen = ({ navigation, route }) => {
+  const { sessionId } = route.params;
+  const session = useSelector(state => selectSession(state, sessionId));
+  const organizer = useSelector(state => selectIsOrganizer(state, sessionId));
+  const gone = !session;
+
+  useEffect(() => {
+    if (!gone) return;
+    closeSheet();
+    navigation.popTo('Main');
+  }, [gone, navigation]);
+  if (gone) return null;
+
+  const actions = organizer ? (
+    <IconButton
+      icon="dots-vertical"
+      label="Manage session"
+      onPress={() => openSheet(<OrganizerMenu sessionId={sessionId} />)}
+    />
+  ) : (
+    <LeaveButton sessionId={sessionId} />
+  );
+
+  return (
+    <Screen tabbed title={session.name} actions={actions}>
+      <View style={styles.status}>
+        <SharingBar sessionId={sessionId} />
+        {session.status === 'finished' && (
+          <Banner icon="lock-outline" tone="good" text="This session is finished and read-only">
+            <Button
+              kind="quiet"
+              title="Summary"
+              onPress={() => navigation.navigate('PastSession', { sessionId })}
+            />
+          </Banner>
+        )}
+        <Progress matches={session.matches} />
+      </View>
+      <SessionTabs sessionId={sessionId} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  status: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.xs },
+});
+
+export default SessionScreen;

@@ -1,0 +1,40 @@
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import orderBy from 'lodash/orderBy';
+import { isActive, viewOf } from './sessionView';
+
+/**
+ * This device's record of one session: `session` is the server's last state (null until it has
+ * one), `outbox` the operations it has yet to confirm, and `me` the entrant who holds the phone.
+ */
+const newRecord = id => ({ id, session: null, outbox: [], organizer: true, uid: null, me: null });
+
+const sessionsSlice = createSlice({
+  name: 'sessions',
+  initialState: { byId: {} },
+  reducers: {
+    recordsLoaded(state, { payload: records }) {
+      for (const record of records) state.byId[record.id] = record;
+    },
+    operationQueued(state, { payload: { sessionId, operation } }) {
+      const record = (state.byId[sessionId] ??= newRecord(sessionId));
+      if (operation.type === 'delete') record.outbox = [];
+      record.outbox.push(operation);
+    },
+    selfChosen(state, { payload: { sessionId, entrantId } }) {
+      state.byId[sessionId].me = entrantId;
+    },
+  },
+});
+
+export const { recordsLoaded, operationQueued, selfChosen } = sessionsSlice.actions;
+export default sessionsSlice.reducer;
+
+export const selectRecord = (state, id) => state.sessions.byId[id] ?? newRecord(id);
+export const selectSession = (state, id) => viewOf(selectRecord(state, id));
+export const selectIsOrganizer = (state, id) => selectRecord(state, id).organizer;
+export const selectSelf = (state, id) => selectRecord(state, id).me;
+
+export const selectActiveSessions = createSelector(
+  state => state.sessions.byId,
+  byId => orderBy(Object.values(byId).filter(isActive).map(viewOf), 'createdAt', 'desc'),
+);
