@@ -2,8 +2,8 @@ import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { LIMITS } from './limits.js';
 
 // Chats wrap names in direction marks and zero-width spaces. Joiners stay: emoji need them.
-// eslint-disable-next-line no-control-regex
 const INVISIBLE =
+  // eslint-disable-next-line no-control-regex
   /[\0-\x08\x0e-\x1f\x7f-\x9f\xad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const JOINERS = /\u200c|\u200d|\ufe0e|\ufe0f/g;
 const KATAKANA = /[ァ-ヶ]/g;
