@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">DoublesBracket</string>
+    <string name="app_name">Doubles Bracket</string>
 </resources>
