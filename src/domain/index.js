@@ -3,6 +3,7 @@ export * from './autoPair.js';
 export * from './changes.js';
 export * from './entities.js';
 export * from './fields.js';
+export * from './history/index.js';
 export * from './limits.js';
 export * from './lineup.js';
 export * from './matches.js';
