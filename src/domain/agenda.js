@@ -44,3 +44,16 @@ export const turnsOf = matches => {
   }
   return turns;
 };
+
+/**
+ * The `rounds` that still matter: from the one being played on, and before it only the matches
+ * that were passed over, which most often lack a score that someone forgot to enter.
+ */
+export const openRounds = (rounds, turns) => {
+  const current = rounds.findIndex(({ matches }) => matches.some(match => turns.has(match.id)));
+  return rounds.flatMap((round, index) => {
+    const unplayed = round.matches.filter(match => !isDone(match));
+    if (!unplayed.length) return [];
+    return index < current ? { ...round, matches: unplayed, restingIds: [] } : round;
+  });
+};

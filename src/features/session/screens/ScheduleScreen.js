@@ -1,12 +1,12 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import { openSheet, showToast } from '../../../components/overlay/overlays';
-import { isDone, roundsOf, turnsOf } from '../../../domain';
+import { openRounds, roundsOf, turnsOf } from '../../../domain';
 import { layout } from '../../../theme/theme';
-import { counted } from '../../../utils/format';
+import { countedMatches } from '../../../utils/format';
 import ResultSheet from '../components/ResultSheet';
 import RoundList from '../components/RoundList';
 import SelfCard from '../components/SelfCard';
@@ -37,9 +37,15 @@ const ScheduleScreen = ({ route }) => {
   const [unfolded, setUnfolded] = useState(false);
   const active = session.status === 'active';
   const all = useMemo(() => roundsOf(session), [session]);
-  const open = useMemo(() => all.filter(round => !round.matches.every(isDone)), [all]);
-  const turns = useMemo(() => (active ? turnsOf(session.matches) : null), [active, session]);
-  const played = all.length - open.length;
+  const turns = useMemo(() => turnsOf(active ? session.matches : []), [active, session]);
+  const open = useMemo(() => openRounds(all, turns), [all, turns]);
+  const played = session.matches.length - open.flatMap(round => round.matches).length;
+
+  const list = useRef(null);
+  const folded = unfolded ? 0 : played;
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [folded]);
 
   const enterResult = useCallback(
     match =>
@@ -58,7 +64,7 @@ const ScheduleScreen = ({ route }) => {
         {played > 0 && (
           <Button
             kind="quiet"
-            title={`${unfolded ? 'Hide' : 'Show'} ${counted(played, 'played round')}`}
+            title={`${unfolded ? 'Hide' : 'Show'} ${countedMatches(played)} played`}
             aria-expanded={unfolded}
             onPress={() => setUnfolded(!unfolded)}
           />
@@ -69,6 +75,7 @@ const ScheduleScreen = ({ route }) => {
 
   return (
     <RoundList
+      ref={list}
       session={session}
       rounds={active && !unfolded ? open : all}
       turns={turns}
