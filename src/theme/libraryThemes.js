@@ -12,8 +12,6 @@ export const paperTheme = {
     background: color.page,
     surface: color.sheet,
     onSurface: color.text,
-    inverseSurface: color.text,
-    inverseOnSurface: color.page,
     backdrop: `${color.page}B3`,
   },
 };

@@ -1,20 +1,32 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
-import { Snackbar } from 'react-native-paper';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, space } from '../../theme/theme';
 import AppDialog from './AppDialog';
-import { dismissSheet, showToast, useOverlays } from './overlays';
+import { dismissSheet, useOverlays } from './overlays';
+import Toast from './Toast';
 
 const SLIDE_MS = 200;
-const TOAST_MS = 3000;
+
+// Android asks the newest listener first. The modal's own is older than the navigator's.
+const useBackButton = sheetOpen =>
+  useEffect(() => {
+    if (!sheetOpen) return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      dismissSheet();
+      return true;
+    });
+    return () => listener.remove();
+  }, [sheetOpen]);
 
 /** Draws the sheet, dialog and toast over the app, and hides what they cover from screen readers. */
 const OverlayHost = ({ children }) => {
   const { sheet, sheetKey, sheetOpen, dialog, toast } = useOverlays();
   const { top } = useSafeAreaInsets();
   const { width, height } = useSafeAreaFrame();
+  useBackButton(sheetOpen);
   const coveredBy = cover => ({ 'aria-hidden': Boolean(cover), inert: Boolean(cover) });
   return (
     <>
@@ -31,7 +43,6 @@ const OverlayHost = ({ children }) => {
         backdropTransitionInTiming={SLIDE_MS}
         backdropTransitionOutTiming={SLIDE_MS}
         onBackdropPress={dismissSheet}
-        onBackButtonPress={dismissSheet}
         style={styles.modal}
       >
         <KeyboardAvoidingView
@@ -46,18 +57,7 @@ const OverlayHost = ({ children }) => {
       </Modal>
       <View style={styles.front}>
         {dialog && <AppDialog {...dialog} />}
-        {toast && (
-          <Snackbar
-            key={toast}
-            visible
-            duration={TOAST_MS}
-            onDismiss={() => showToast(null)}
-            wrapperStyle={styles.toastDock}
-            style={styles.untouchable}
-          >
-            {toast}
-          </Snackbar>
-        )}
+        {toast && <Toast key={toast} text={toast} />}
       </View>
     </>
   );
@@ -69,7 +69,6 @@ const styles = StyleSheet.create({
   untouchable: { pointerEvents: 'none' },
   slot: { flexShrink: 1, pointerEvents: 'box-none' },
   front: { position: 'absolute', inset: 0, zIndex: 3, pointerEvents: 'box-none' },
-  toastDock: { bottom: 72 },
 });
 
 export default OverlayHost;

@@ -22,7 +22,8 @@ const subscribe = listener => {
 export const useOverlays = () => useSyncExternalStore(subscribe, () => state);
 
 /** `sheet` is an element that renders a `Sheet`. Its props are fixed: it reads the rest itself. */
-export const openSheet = sheet => update({ sheet, sheetKey: state.sheetKey + 1, sheetOpen: true });
+export const openSheet = sheet =>
+  update({ sheet, sheetKey: state.sheetKey + 1, sheetOpen: true, toast: null });
 
 export const closeSheet = () => {
   Keyboard.dismiss();

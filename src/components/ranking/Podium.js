@@ -11,7 +11,7 @@ export const MEDALS = { 1: 'gold', 2: 'silver', 3: 'bronze' };
 const STEP_HEIGHTS = { 1: 56, 2: 44, 3: 32 };
 const NAMES_SHOWN = 3;
 
-const Step = ({ rank, rows }) => {
+const Step = ({ rank, rows, figure }) => {
   const tone = MEDALS[rank];
   const shown = rows.slice(0, NAMES_SHOWN);
   return (
@@ -35,7 +35,7 @@ const Step = ({ rank, rows }) => {
       ))}
       <Txt kind="caption" tone="muted" centered>
         {rows.length > NAMES_SHOWN && `+${rows.length - NAMES_SHOWN} more · `}
-        {formatRecord(rows[0])}
+        {figure(rows[0])}
       </Txt>
       <View style={[styles.step, { height: STEP_HEIGHTS[rank], borderTopColor: color[tone] }]}>
         <Txt kind="heading" tone={tone} allowFontScaling={false}>
@@ -46,8 +46,11 @@ const Step = ({ rank, rows }) => {
   );
 };
 
-/** The first three ranks. Those who share a rank share its step. The rows below say it all aloud. */
-const Podium = ({ rows }) => {
+/**
+ * The first three ranks, each with its `figure`. Those who share a rank share its step. The rows
+ * below say it all aloud.
+ */
+const Podium = ({ rows, figure = formatRecord }) => {
   const placed = groupBy(
     rows.filter(row => MEDALS[row.rank] && row.winRate !== null),
     'rank',
@@ -57,7 +60,7 @@ const Podium = ({ rows }) => {
   return (
     <View aria-hidden testID="podium" style={styles.podium}>
       {ranks.map(rank => (
-        <Step key={rank} rank={rank} rows={placed[rank]} />
+        <Step key={rank} rank={rank} rows={placed[rank]} figure={figure} />
       ))}
     </View>
   );

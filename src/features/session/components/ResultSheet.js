@@ -63,11 +63,13 @@ const ResultSheet = ({ sessionId, match: opened }) => {
       showToast(news);
     }
   };
-  const save = () =>
+  const save = () => {
+    const [winners, ...score] = scoreA > scoreB ? [sideA, scoreA, scoreB] : [sideB, scoreB, scoreA];
     submit(
       saveResult(sessionId, match, scoreA, scoreB),
-      `Saved: ${sideA} ${formatScore(scoreA, scoreB)} ${sideB}`,
+      `Saved: ${formatScore(...score)} to ${winners}`,
     );
+  };
   const mark = inProgress => {
     const { error } = dispatch(markMatch(sessionId, match.id, inProgress));
     setRefusal(error);

@@ -9,7 +9,7 @@ import { counted, countedMatches } from '../../../utils/format';
 
 const meetingsLine = ({ repeatedPartners, mostOpposed }) => {
   const partners = repeatedPartners
-    ? `A partnership is repeated ${counted(repeatedPartners, 'time')}`
+    ? counted(repeatedPartners, 'repeated partnership')
     : 'No partner repeats';
   const most = { 1: 'once', 2: 'twice' }[mostOpposed] ?? `${mostOpposed} times`;
   return `${partners}; opponents meet at most ${most}`;

@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { color, radius, size, space, textScale } from '../../theme/theme';
+import Txt from '../Txt';
+import { showToast } from './overlays';
+
+const TOAST_MS = 3000;
+
+/** Brief news. It lies over the screen's title, where it hides no control. */
+const Toast = ({ text }) => {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Snackbar
+      visible
+      duration={TOAST_MS}
+      onDismiss={() => showToast(null)}
+      wrapperStyle={[styles.dock, { top }]}
+      style={styles.toast}
+      contentStyle={styles.content}
+    >
+      <Txt kind="label" centered numberOfLines={2} maxFontSizeMultiplier={textScale.bar}>
+        {text}
+      </Txt>
+    </Snackbar>
+  );
+};
+
+const styles = StyleSheet.create({
+  dock: { alignSelf: 'center', maxWidth: size.content, paddingHorizontal: size.touch },
+  toast: {
+    margin: 0,
+    borderWidth: 1,
+    borderColor: color.accent,
+    borderRadius: radius.card,
+    backgroundColor: color.accentWash,
+    pointerEvents: 'none',
+  },
+  content: { justifyContent: 'center', marginVertical: space.xs, marginHorizontal: space.sm },
+});
+
+export default Toast;
