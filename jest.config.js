@@ -19,7 +19,7 @@ const inNode = (name, options) => ({
       { configFile: false, presets: [['@babel/preset-env', { targets: { node: 'current' } }]] },
     ],
   },
-  transformIgnorePatterns: ['node_modules/(?!nanoid/)'],
+  transformIgnorePatterns: ['node_modules/(?!(nanoid|@react-native-async-storage)/)'],
   ...options,
 });
 
