@@ -21,6 +21,12 @@ export class Phone {
 
   match = (round, court) => this.button(new RegExp(`^Round ${round}, court ${court}:`));
 
+  /** Closes the app as quickly as a person could, and opens it again. */
+  async restart() {
+    await this.page.waitForTimeout(300);
+    await this.page.reload();
+  }
+
   async addPlayers(names) {
     await this.tab('Players');
     await this.pasteNames(names.join('\n'));
