@@ -11,7 +11,6 @@ const pointOf = (summary, { wins, losses, pointDiff, rank }) => {
   return {
     sessionId: summary.sessionId,
     name: summary.name,
-    pairing: summary.pairing,
     finishedAt: summary.finishedAt,
     wins,
     losses,

@@ -3,7 +3,7 @@ import { createSlice } from '@reduxjs/toolkit';
 /** Summaries by session id. On the device each also has `organizer`: whether we ran it. */
 const historySlice = createSlice({
   name: 'history',
-  initialState: { byId: {}, loaded: false },
+  initialState: { byId: {}, loaded: false, restoring: false },
   reducers: {
     /** Adds those that are new. */
     summariesAdded(state, { payload: summaries }) {
@@ -19,8 +19,13 @@ const historySlice = createSlice({
     historyLoaded(state) {
       state.loaded = true;
     },
+    /** Whether a backup is being chosen and read. */
+    restoringChanged(state, { payload: restoring }) {
+      state.restoring = restoring;
+    },
   },
 });
 
-export const { summariesAdded, summarySaved, summaryRemoved, historyLoaded } = historySlice.actions;
+export const { summariesAdded, summarySaved, summaryRemoved, historyLoaded, restoringChanged } =
+  historySlice.actions;
 export default historySlice.reducer;

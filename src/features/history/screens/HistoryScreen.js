@@ -1,1 +1,66 @@
-export default () => null;
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import IconButton from '../../../components/IconButton';
+import { openSheet } from '../../../components/overlay/overlays';
+import Screen from '../../../components/Screen';
+import { counted } from '../../../utils/format';
+import HistoryLoading from '../components/HistoryLoading';
+import PastSessions from '../components/PastSessions';
+import Seasons from '../components/Seasons';
+import ViewTabs from '../components/ViewTabs';
+import { selectHistoryLoaded, selectSummaries } from '../historySelectors';
+import { restore } from '../transfer/backupActions';
+import TransferMenu from '../transfer/TransferMenu';
+
+const VIEWS = { sessions: 'Sessions', season: 'Season table' };
+
+const NoHistory = () => {
+  const dispatch = useDispatch();
+  return (
+    <EmptyState
+      icon="chart-line"
+      title="Finish a session to see history"
+      line="Final rankings, win-rate trends and the season table are kept here."
+    >
+      <Button kind="quiet" title="Restore a backup" onPress={() => dispatch(restore())} />
+    </EmptyState>
+  );
+};
+
+const Views = () => {
+  const [view, setView] = useState('sessions');
+  return (
+    <>
+      <ViewTabs views={VIEWS} value={view} onChange={setView} />
+      {view === 'sessions' ? <PastSessions /> : <Seasons />}
+    </>
+  );
+};
+
+const HistoryScreen = () => {
+  const { length } = useSelector(selectSummaries);
+  // A backup or a merge made before the whole history is read would leave sessions out.
+  const ready = useSelector(state => selectHistoryLoaded(state) && !state.history.restoring);
+  const content = length ? <Views /> : <NoHistory />;
+  return (
+    <Screen
+      root
+      title="History"
+      subtitle={ready && length > 0 && counted(length, 'finished session')}
+      actions={
+        <IconButton
+          icon="dots-vertical"
+          label="Backup and export"
+          disabled={!ready}
+          onPress={() => openSheet(<TransferMenu />)}
+        />
+      }
+    >
+      {ready ? content : <HistoryLoading />}
+    </Screen>
+  );
+};
+
+export default HistoryScreen;

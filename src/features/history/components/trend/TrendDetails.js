@@ -1,0 +1,68 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import List from '../../../../components/List';
+import Txt from '../../../../components/Txt';
+import { playerRivals } from '../../../../domain';
+import { layout } from '../../../../theme/theme';
+import { selectPeople, selectSummaries } from '../../historySelectors';
+import { useOpen } from '../../useOpen';
+import { formatShortOf } from '../../wording';
+import ViewTabs from '../ViewTabs';
+import ChartCard from './ChartCard';
+import RecordCard from './RecordCard';
+import Standouts from './Standouts';
+import { RivalRow, SessionRow } from './TrendRows';
+import Verdict from './Verdict';
+
+const VIEWS = { sessions: 'Sessions', partners: 'Partners', opponents: 'Opponents' };
+const SCOPES = {
+  sessions: 'in each session, newest first',
+  partners: 'with each partner, best first',
+  opponents: 'against each opponent, best first',
+};
+
+/** All that the history says about `person`, whose `trend` has at least one point. */
+const TrendDetails = ({ person, trend }) => {
+  const open = useOpen();
+  const summaries = useSelector(selectSummaries);
+  const people = useSelector(selectPeople);
+  const [view, setView] = useState('sessions');
+  const rivals = useMemo(() => playerRivals(summaries, person.id), [summaries, person.id]);
+  const sessions = useMemo(() => [...trend.points].reverse(), [trend]);
+  const { rows, minimum } = rivals[view] ?? { rows: sessions };
+
+  const renderSession = ({ item }) => <SessionRow point={item} onPress={open.session} />;
+  const renderRival = ({ item, index }) => (
+    <View style={layout.stack}>
+      {!item.rank && rows[index - 1].rank && (
+        <Txt kind="label" tone="muted">
+          {formatShortOf(minimum)}
+        </Txt>
+      )}
+      <RivalRow row={item} person={people.get(item.id)} onPress={open.trend} />
+    </View>
+  );
+
+  return (
+    <List
+      data={rows}
+      keyExtractor={item => `${view} ${item.sessionId ?? item.id}`}
+      renderItem={view === 'sessions' ? renderSession : renderRival}
+      // The header alone fills the first screen.
+      initialNumToRender={1}
+      ListHeaderComponent={
+        <>
+          <Verdict trend={trend} />
+          <ChartCard trend={trend} onOpenSession={open.session} />
+          <Standouts rivals={rivals} people={people} onPress={open.trend} />
+          <RecordCard trend={trend} outcomes={rivals.outcomes} />
+          <ViewTabs views={VIEWS} value={view} onChange={setView} />
+          <Txt tone="muted">{`${person.label}’s record ${SCOPES[view]}`}</Txt>
+        </>
+      }
+    />
+  );
+};
+
+export default TrendDetails;
