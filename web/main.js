@@ -23,6 +23,9 @@ const runSample = async () => {
   run({ sample: SAMPLE_DATABASE });
 };
 
+// A browser fetches a font on its first use, by when it may be offline.
+Promise.allSettled([...document.fonts].map(font => font.load()));
+
 AppRegistry.registerComponent(name, () => App);
 if (new URLSearchParams(location.search).has('sample')) runSample();
 else run();

@@ -1,9 +1,7 @@
-import maxBy from 'lodash/maxBy.js';
 import partition from 'lodash/partition.js';
 import { rankRows, winRateOf } from '../ranking.js';
 
 const RATE_ORDER = ['winRate', 'wins', 'pointDiff'];
-const QUALIFYING_SHARE = 1 / 4;
 
 export const matchCountOf = ({ wins, losses }) => wins + losses;
 
@@ -26,10 +24,6 @@ export const oldestFirst = summaries =>
   [...summaries].sort(
     (a, b) => a.finishedAt - b.finishedAt || (a.sessionId < b.sessionId ? -1 : 1),
   );
-
-/** How many matches make a win rate worth ranking: a quarter of the most that anyone has. */
-export const usualMinimum = rows =>
-  rows.length ? Math.ceil(matchCountOf(maxBy(rows, matchCountOf)) * QUALIFYING_SHARE) : 1;
 
 /** Ranks by win rate. Those with fewer than `minimum` matches follow, with a `rank` of null. */
 export const rankByRate = (rows, minimum) => {

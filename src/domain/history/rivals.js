@@ -1,10 +1,11 @@
+import meanBy from 'lodash/meanBy.js';
 import { playsIn, viewFrom } from '../matches.js';
 import {
   addRecord,
   blankRecord,
+  matchCountOf,
   oldestFirst,
   rankByRate,
-  usualMinimum,
   withWinRate,
 } from './records.js';
 
@@ -16,7 +17,8 @@ const credit = (records, id, result) => {
 
 const tableOf = records => {
   const rows = [...records.values()].map(withWinRate);
-  const minimum = usualMinimum(rows);
+  // Half the average, not half the most: one regular partner would leave the rest unranked.
+  const minimum = rows.length ? Math.ceil(meanBy(rows, matchCountOf) / 2) : 1;
   return { rows: rankByRate(rows, minimum), minimum };
 };
 

@@ -68,3 +68,9 @@ export const seasonTable = summaries => {
     [...WINS_ORDER, 'headToHead'],
   );
 };
+
+/** The most matches that anyone in a season table has played. */
+export const mostMatchesIn = rows => Math.max(1, ...rows.map(matchCountOf));
+
+/** How many matches a season's win rate needs unless the user says: half of the most. */
+export const usualMinimum = rows => Math.ceil(mostMatchesIn(rows) / 2);

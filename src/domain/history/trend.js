@@ -3,7 +3,7 @@ import { matchCountOf, oldestFirst, totalOf } from './records.js';
 import { rankedRowsOf } from './standings.js';
 
 export const ROLLING_SESSIONS = 5;
-// A smaller change of win rate, in percentage points, is about one match in a club night or two.
+// In percentage points. Over five club nights, one or two lucky matches make this much difference.
 const STEADY_WITHIN = 5;
 
 const pointOf = (summary, { wins, losses, pointDiff, rank }) => {

@@ -45,7 +45,7 @@ const FinalRanking = ({ summary, rows, people }) => {
       )}
       ListHeaderComponent={
         <>
-          <Podium rows={rows} />
+          <Podium rows={rows} onPress={summary.mode === 'detailed' ? openRow : undefined} />
           <Txt tone="muted" centered>{`${formatTurnout(summary)}\n${formatKind(summary)}`}</Txt>
         </>
       }

@@ -45,19 +45,17 @@ const PastSessions = () => {
       <MonthTitle month={item} />
     );
 
-  const trends = found.players
-    .slice(0, PLAYERS_OFFERED)
-    .map(({ id, label }) => (
-      <Button
-        key={id}
-        kind="quiet"
-        icon="chart-line"
-        title={label}
-        label={`Trend of ${label}`}
-        onPress={() => open.trend(id)}
-        style={styles.trend}
-      />
-    ));
+  const trends = found.players.slice(0, PLAYERS_OFFERED).map(({ id, label }) => (
+    <Button
+      key={id}
+      kind="quiet"
+      icon="chart-line"
+      title={`${label}’s trend`}
+
+      onPress={() => open.trend(id)}
+      style={styles.trend}
+    />
+  ));
 
   return (
     <>

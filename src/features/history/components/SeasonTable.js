@@ -8,7 +8,7 @@ import { openSheet } from '../../../components/overlay/overlays';
 import Podium from '../../../components/ranking/Podium';
 import Stepper from '../../../components/Stepper';
 import Txt from '../../../components/Txt';
-import { matchCountOf } from '../../../domain';
+import { mostMatchesIn } from '../../../domain';
 import { layout, space } from '../../../theme/theme';
 import { countedMatches } from '../../../utils/format';
 import ShareSheet from '../transfer/ShareSheet';
@@ -30,7 +30,7 @@ const SeasonTable = ({ title, summaries, children }) => {
   const { rows, minimum } = useSeason(summaries, order, minimums[title]);
   const columns = useColumns(rows, order);
   const ranked = rows.filter(row => row.rank);
-  const most = Math.max(...rows.map(matchCountOf));
+  const most = mostMatchesIn(rows);
 
   const share = () => {
     const rule = order === 'wins' ? 'by wins' : `by win rate, from ${countedMatches(minimum)}`;
@@ -59,7 +59,11 @@ const SeasonTable = ({ title, summaries, children }) => {
   const header = (
     <>
       {children}
-      <Podium rows={ranked} figure={row => figuresOf(row)[order]} />
+      <Podium
+        rows={ranked}
+        figure={row => figuresOf(row)[order]}
+        onPress={row => open.trend(row.id)}
+      />
       <View style={layout.row}>
         <View style={layout.fill}>
           <Choice bare label="Order" options={ORDERS} value={order} onChange={setOrder} />
@@ -74,7 +78,7 @@ const SeasonTable = ({ title, summaries, children }) => {
       </View>
       {order === 'winRate' && (
         <Stepper
-          label="Matches needed"
+          label="Minimum matches"
           value={minimum}
           limits={{ min: 1, max: most }}
           problem={minimum > most && `Nobody has played more than ${countedMatches(most)}`}

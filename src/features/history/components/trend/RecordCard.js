@@ -29,7 +29,7 @@ const RecentForm = ({ outcomes }) => {
           Recent form
         </Txt>
         <Txt kind="caption" tone="muted">
-          Latest last
+          Oldest to latest
         </Txt>
       </View>
       <View style={styles.form}>
@@ -56,7 +56,7 @@ const RecordCard = ({ trend, outcomes }) => (
     <StatBoxes
       stats={{
         'W-L': formatRecord(trend),
-        Points: formatDiff(trend.pointDiff),
+        'Point diff': formatDiff(trend.pointDiff),
         Firsts: trend.points.filter(point => point.rank === 1).length,
         'Top 3': trend.points.filter(medalOf).length,
       }}

@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
-import { memo, useMemo } from 'react';
+import { memo, useId, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Path, Text } from 'react-native-svg';
+import Svg, { Circle, Defs, G, LinearGradient, Path, Stop, Text } from 'react-native-svg';
 import { color, space, type } from '../../../../theme/theme';
 import { formatRate } from '../../../../utils/format';
 import { CHART_HEIGHT, dateTicks, plotOf } from './plot';
@@ -29,8 +29,25 @@ const Axes = memo(({ points, plot }) => (
   </G>
 ));
 
+const Glow = ({ d }) => {
+  // In a browser, the charts of stacked screens share one set of ids.
+  const id = useId();
+  return (
+    <>
+      <Defs>
+        <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0" stopColor={color.accent} stopOpacity={0.22} />
+          <Stop offset="1" stopColor={color.accent} stopOpacity={0} />
+        </LinearGradient>
+      </Defs>
+      <Path d={d} fill={`url(#${id})`} />
+    </>
+  );
+};
+
 const Lines = memo(({ series: { overall, lines }, plot }) => (
   <G fill="none" strokeLinejoin="round">
+    <Glow d={plot.area(lines[0].rates)} />
     <Path d={`M${plot.left} ${plot.y(overall.rate)}H${plot.right}`} {...overall.look} />
     {plot.step >= DOT_SPACING && (
       <Path

@@ -22,6 +22,7 @@ export const plotOf = (count, width) => {
   return {
     ...{ left, right, top, bottom, step, x, y },
     indexAt: offset => clamp(Math.round((offset - left) / step), 0, count - 1),
+    area: rates => `M${x(0)} ${bottom}L${placesOf(rates).join('L')}V${bottom}Z`,
     // With round caps, a stroke of no length is a dot.
     line: rates => `M${placesOf(rates).join('L')}h0`,
     dots: rates => `M${placesOf(rates).join('h0M')}h0`,
