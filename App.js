@@ -7,24 +7,32 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider } from 'react-redux';
 import AppFrame from './src/components/AppFrame';
 import OverlayHost from './src/components/overlay/OverlayHost';
+import CrashBoundary from './src/features/crash/CrashBoundary';
+import NoticeCard from './src/features/sharing/components/NoticeCard';
+import SyncContext from './src/features/sharing/SyncContext';
 import RootStack from './src/navigation/RootStack';
 import { navigationTheme, paperTheme } from './src/theme/libraryThemes';
 
 /** Takes what `launch` returns. */
-const App = ({ store, open, sample }) => (
+const App = ({ store, open, sync, sample }) => (
   <GestureHandlerRootView>
     <Provider store={store}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ThemeProvider theme={paperTheme}>
             <StatusBar barStyle="light-content" />
-            <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-              <OverlayHost>
-                <AppFrame sample={sample} onRetry={open}>
-                  <RootStack />
-                </AppFrame>
-              </OverlayHost>
-            </NavigationContainer>
+            <CrashBoundary>
+              <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+                <OverlayHost>
+                  <AppFrame sample={sample} onRetry={open}>
+                    <NoticeCard />
+                    <SyncContext value={sync}>
+                      <RootStack />
+                    </SyncContext>
+                  </AppFrame>
+                </OverlayHost>
+              </NavigationContainer>
+            </CrashBoundary>
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -5,15 +5,23 @@ import { replan } from './replan.js';
 import { clear, mark, score } from './results.js';
 import { operationShape } from './shapes.js';
 
+export * from '../codes.js';
+export * from './checkpoint.js';
+export * from './protocol.js';
+export { refuse } from './refusals.js';
 export { withPlan } from './replan.js';
+export { CREATED_FIELDS } from './shapes.js';
 
 const revise = (session, fields) => ({
   session: { ...session, ...fields, version: session.version + 1 },
 });
 
-const FOR_MEMBERS = { score, clear, mark };
+const drop = () => ({ session: null });
+
+const ON_ONE_MATCH = { score, clear, mark };
+const FOR_MEMBERS = { ...ON_ONE_MATCH, leave: drop };
 const FOR_ORGANIZER = {
-  ...FOR_MEMBERS,
+  ...ON_ONE_MATCH,
   replan,
   rename: (session, { name }) => revise(session, { name }),
   relabel: (session, { entrantId, label }) =>
@@ -24,15 +32,20 @@ const FOR_ORGANIZER = {
     }),
   // The organizer's clock: an evening finished offline keeps its date when it syncs days later.
   finish: (session, { at }) => revise(session, { status: 'finished', finishedAt: at }),
-  delete: () => ({ session: null }),
+  delete: drop,
 };
+
+export const isOnOneMatch = ({ type }) => Object.keys(ON_ONE_MATCH).includes(type);
+
+/** After one of these, its sender no longer has the session. */
+export const isParting = ({ type }) => type === 'delete' || type === 'leave';
 
 /** `applyOperation` without the check of shape, for an operation that has passed it before. */
 export const replayOperation = (session, operation, actor) => {
   if (operation.type === 'create') return session ? { session } : create(operation, actor);
   const apply = (actor.organizer ? FOR_ORGANIZER : FOR_MEMBERS)[operation.type];
   if (!apply) return refuse('forbidden');
-  if (operation.type !== 'delete') {
+  if (!isParting(operation)) {
     if (!session) return refuse('deleted');
     if (session.status === 'finished') return refuse('finished');
   }
@@ -41,7 +54,7 @@ export const replayOperation = (session, operation, actor) => {
 
 /**
  * The one way that a session changes, on the device and on the server. `actor` is
- * `{uid, organizer, now}`. Returns `{session}`, null once deleted, or `{code, error}`.
+ * `{uid, organizer, now}`. Returns `{session}`, null once deleted or left, or `{code, error}`.
  */
 export const applyOperation = (session, operation, actor) => {
   const problem = shapeProblem(operationShape, operation);

@@ -75,24 +75,26 @@ const change = variants(
   },
 );
 
+const newSession = record({
+  id,
+  name: field.sessionName,
+  mode: field.mode,
+  pairing: field.pairing,
+  positionSplit: boolean().required(),
+  createdAt: time,
+  ...lineup,
+  matches: matchList,
+});
+
+export const CREATED_FIELDS = Object.keys(newSession.fields);
+
 const overwrite = { matchId: id, seenUpdatedAt: time.nullable() };
 
 export const operationShape = variants(
   'type',
   { id, at: time },
   {
-    create: {
-      session: record({
-        id,
-        name: field.sessionName,
-        mode: field.mode,
-        pairing: field.pairing,
-        positionSplit: boolean().required(),
-        createdAt: time,
-        ...lineup,
-        matches: matchList,
-      }),
-    },
+    create: { session: newSession },
     score: {
       ...overwrite,
       sideA: side,
@@ -111,5 +113,6 @@ export const operationShape = variants(
     relabel: { entrantId, label: field.playerName },
     finish: {},
     delete: {},
+    leave: {},
   },
 );

@@ -4,10 +4,12 @@ import { summaryRemoved, summarySaved } from '../history/historySlice';
 import { actorOf, viewOf } from './sessionView';
 import { operationQueued, selectActiveSessions, selectRecord } from './sessionsSlice';
 
+export const newOperation = fields => ({ id: nanoid(), at: Date.now(), ...fields });
+
 /** Checks an operation against what the screen shows and queues it. Returns the outcome. */
 const perform = (sessionId, fields) => (dispatch, getState) => {
   const record = selectRecord(getState(), sessionId);
-  const operation = { id: nanoid(), at: Date.now(), ...fields };
+  const operation = newOperation(fields);
   const before = viewOf(record);
   const outcome = applyOperation(before, operation, actorOf(record, operation));
   // What changes nothing, such as the second of a double tap, is not queued.
@@ -19,16 +21,18 @@ const perform = (sessionId, fields) => (dispatch, getState) => {
 export const startSession = session => perform(session.id, { type: 'create', session });
 
 /** `match` is the match as its writer saw it on opening the sheet. */
+export const scoreFields = (match, scoreA, scoreB) => ({
+  type: 'score',
+  matchId: match.id,
+  seenUpdatedAt: match.updatedAt,
+  sideA: match.sideA,
+  sideB: match.sideB,
+  scoreA,
+  scoreB,
+});
+
 export const saveResult = (sessionId, match, scoreA, scoreB) =>
-  perform(sessionId, {
-    type: 'score',
-    matchId: match.id,
-    seenUpdatedAt: match.updatedAt,
-    sideA: match.sideA,
-    sideB: match.sideB,
-    scoreA,
-    scoreB,
-  });
+  perform(sessionId, scoreFields(match, scoreA, scoreB));
 
 export const clearResult = (sessionId, match) =>
   perform(sessionId, { type: 'clear', matchId: match.id, seenUpdatedAt: match.updatedAt });
@@ -56,6 +60,8 @@ export const finishSession = sessionId => dispatch => {
   if (outcome.session) dispatch(summarySaved({ ...summarize(outcome.session), organizer: true }));
   return outcome;
 };
+
+export const leaveSession = sessionId => perform(sessionId, { type: 'leave' });
 
 /** Deletes a session that we organize, whether it is active or only in the history. */
 export const deleteSession = sessionId => dispatch => {

@@ -1,13 +1,13 @@
 import { replayOperation } from '../../domain';
 
-const ENDINGS = ['finish', 'delete'];
+const ENDINGS = ['finish', 'delete', 'leave'];
 
 // The last result of each queued operation, so that one more tap costs one more step.
 const steps = new WeakMap();
 
 export const actorOf = ({ uid, organizer }, operation) => ({ uid, organizer, now: operation.at });
 
-/** What the screens show: the server's last state with the outbox on top. Null once deleted. */
+/** What the screens show: the server's last state with the outbox on top. Null once it is gone. */
 export const viewOf = record =>
   record.outbox.reduce((session, operation) => {
     const step = steps.get(operation);

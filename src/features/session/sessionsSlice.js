@@ -4,7 +4,8 @@ import { isActive, viewOf } from './sessionView';
 
 /**
  * This device's record of one session: `session` is the server's last state (null until it has
- * one), `outbox` the operations it has yet to confirm, and `me` the entrant who holds the phone.
+ * one), `outbox` the operations it has yet to confirm, `uid` the user that it knows us as, and `me`
+ * the entrant who holds the phone.
  */
 const newRecord = id => ({ id, session: null, outbox: [], organizer: true, uid: null, me: null });
 
@@ -13,7 +14,18 @@ const sessionsSlice = createSlice({
   initialState: { byId: {} },
   reducers: {
     recordsLoaded(state, { payload: records }) {
-      for (const record of records) state.byId[record.id] = record;
+      for (const record of records) {
+        // An active record beside an ended one is what a crash left of a move between shelves.
+        const held = state.byId[record.id];
+        if (!held || isActive(held)) state.byId[record.id] = record;
+      }
+    },
+    /** Takes the record's `id` and the fields to set. */
+    recordUpdated(state, { payload: fields }) {
+      Object.assign((state.byId[fields.id] ??= newRecord(fields.id)), fields);
+    },
+    recordRemoved(state, { payload: sessionId }) {
+      delete state.byId[sessionId];
     },
     operationQueued(state, { payload: { sessionId, operation } }) {
       const record = (state.byId[sessionId] ??= newRecord(sessionId));
@@ -26,12 +38,14 @@ const sessionsSlice = createSlice({
   },
 });
 
-export const { recordsLoaded, operationQueued, selfChosen } = sessionsSlice.actions;
+export const { recordsLoaded, recordUpdated, recordRemoved, operationQueued, selfChosen } =
+  sessionsSlice.actions;
 export default sessionsSlice.reducer;
 
 export const selectRecord = (state, id) => state.sessions.byId[id] ?? newRecord(id);
 export const selectSession = (state, id) => viewOf(selectRecord(state, id));
 export const selectIsOrganizer = (state, id) => selectRecord(state, id).organizer;
+export const selectIsActive = (state, id) => isActive(selectRecord(state, id));
 export const selectSelf = (state, id) => selectRecord(state, id).me;
 
 export const selectActiveSessions = createSelector(

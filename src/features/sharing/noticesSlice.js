@@ -1,4 +1,5 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import sortBy from 'lodash/sortBy';
 
 /** What the user has yet to be told about their own writes. A notice stays until it is answered. */
 const noticesSlice = createSlice({
@@ -16,3 +17,9 @@ const noticesSlice = createSlice({
 
 export const { noticesAdded, noticeDismissed } = noticesSlice.actions;
 export default noticesSlice.reducer;
+
+/** News of a whole session comes before the scores that it explains. */
+export const selectNotices = createSelector(
+  state => state.notices.byId,
+  byId => sortBy(Object.values(byId), notice => Boolean(notice.mine)),
+);
