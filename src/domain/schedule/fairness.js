@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
+import { lastRoundOf, playersOf } from '../matches.js';
 import { isAway } from './attendance.js';
-import { lastRound, playersOf } from './match.js';
 
 function countMeetings(couples) {
   const counts = new Map();
@@ -31,7 +31,10 @@ function attendanceOf(members, onCourtByRound) {
 export function describeFairness({ pairing, entrants, pairs, matches }) {
   const fixed = pairing === 'fixed';
   const byRound = groupBy(matches, 'round');
-  const rounds = Array.from({ length: lastRound(matches) }, (_, index) => byRound[index + 1] ?? []);
+  const rounds = Array.from(
+    { length: lastRoundOf(matches) },
+    (_, index) => byRound[index + 1] ?? [],
+  );
   const onCourtByRound = rounds.map(round => new Set(round.flatMap(playersOf)));
   const units = fixed
     ? pairs.map(pair => entrants.filter(entrant => pair.entrantIds.includes(entrant.id)))

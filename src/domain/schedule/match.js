@@ -18,10 +18,4 @@ export function newMatch({ pairing, round, court, sideA, sideB }) {
   };
 }
 
-export const playersOf = match => [...match.sideA, ...match.sideB];
-
-export const isStarted = match => match.state === 'done' || match.state === 'inProgress';
-
-export const lastRound = matches => matches.reduce((last, { round }) => Math.max(last, round), 0);
-
 export const inPlayingOrder = (one, other) => one.round - other.round || one.court - other.court;

@@ -1,21 +1,17 @@
+import { lastRoundOf, nextRound } from '../matches.js';
 import { planFixed } from './fixed/plan.js';
-import { inPlayingOrder, isStarted, lastRound } from './match.js';
+import { inPlayingOrder } from './match.js';
 import { createRandom } from './random.js';
 import { planRotating } from './rotating/plan.js';
 import { inputProblem } from './validate.js';
 
 /** The first round that may be planned again. Those before it are under way. */
 const firstOpenRound = (matches, fromRound) =>
-  Math.max(
-    lastRound(matches.filter(isStarted)) + 1,
-    Math.min(fromRound ?? 1, lastRound(matches) + 1),
-  );
+  Math.max(nextRound(matches), Math.min(fromRound ?? 1, lastRoundOf(matches) + 1));
 
 function* plan(input, isReplan) {
   const error = inputProblem(input, isReplan);
-  if (error) {
-    return { error };
-  }
+  if (error) return { error };
   const matches = isReplan ? [...input.matches].sort(inPlayingOrder) : [];
   const { entrants, pairs, courts, rounds, positionSplit } = input;
   const request = {
@@ -23,7 +19,7 @@ function* plan(input, isReplan) {
     pairs,
     courts,
     rounds,
-    positionSplit,
+    positionSplit: Boolean(positionSplit),
     matches,
     firstOpenRound: isReplan ? firstOpenRound(matches, input.fromRound) : 1,
     random: createRandom(input.seed ?? 0),

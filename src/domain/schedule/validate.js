@@ -1,5 +1,5 @@
-import { LIMITS } from '../limits.js';
-import { playersOf } from './match.js';
+import { isWithin, LIMITS } from '../limits.js';
+import { playersOf } from '../matches.js';
 import { POSITION_ERROR, positionBalance } from './positions.js';
 
 const TOO_FEW_ERROR = 'At least 2 pairs and at least 4 players are required';
@@ -9,7 +9,6 @@ const MOST_PAIRS = LIMITS.players.max / 2;
 const LAST_POSSIBLE_ROUND = MOST_PAIRS * MOST_PAIRS;
 
 const isGiven = value => value !== undefined && value !== null;
-const isWithin = (value, { min, max }) => Number.isInteger(value) && value >= min && value <= max;
 const isRound = value => isWithin(value, { min: 1, max: LAST_POSSIBLE_ROUND });
 const hasRepeats = list => new Set(list).size < list.length;
 const nameOf = entrant => entrant.label ?? entrant.id;
@@ -40,9 +39,7 @@ function settingsProblem({ pairing, courts, rounds, seed }) {
 }
 
 function entrantProblem(entrant) {
-  if (typeof entrant?.id !== 'string' || entrant.id === '') {
-    return 'Every player needs a text id';
-  }
+  if (typeof entrant?.id !== 'string' || entrant.id === '') return 'Every player needs a text id';
   const { position, away } = entrant;
   if (isGiven(position) && !['back', 'front', 'either'].includes(position)) {
     return `The position of ${nameOf(entrant)} must be back, front or either`;
@@ -54,9 +51,7 @@ function entrantProblem(entrant) {
 }
 
 function entrantsProblem({ entrants }) {
-  if (!Array.isArray(entrants) || entrants.length < LIMITS.players.min) {
-    return TOO_FEW_ERROR;
-  }
+  if (!Array.isArray(entrants) || entrants.length < LIMITS.players.min) return TOO_FEW_ERROR;
   if (entrants.length > LIMITS.players.max) {
     return `A session can have at most ${LIMITS.players.max} players`;
   }
@@ -67,17 +62,13 @@ function entrantsProblem({ entrants }) {
 }
 
 function pairsProblem({ entrants, pairs }, byId) {
-  if (entrants.length % 2 === 1) {
-    return 'Fixed pairing needs an even number of selected players';
-  }
+  if (entrants.length % 2 === 1) return 'Fixed pairing needs an even number of selected players';
   if (!Array.isArray(pairs) || !Array.from(pairs).every(pair => isCouple(pair?.entrantIds, byId))) {
     return 'Every pair needs two of the selected players';
   }
   const paired = pairs.flatMap(pair => pair.entrantIds);
   const twice = paired.find((id, index) => paired.indexOf(id) < index);
-  if (isGiven(twice)) {
-    return `${nameOf(byId.get(twice))} is paired more than once`;
-  }
+  if (isGiven(twice)) return `${nameOf(byId.get(twice))} is paired more than once`;
   const single = entrants.find(entrant => !paired.includes(entrant.id));
   return single ? `${nameOf(single)} needs a partner` : null;
 }
@@ -96,9 +87,7 @@ function matchesProblem({ pairing, matches, fromRound }, byId) {
   if (isGiven(fromRound) && !isRound(fromRound)) {
     return 'The round to plan from must be a round number';
   }
-  if (!Array.isArray(matches)) {
-    return 'Planning again needs the list of matches so far';
-  }
+  if (!Array.isArray(matches)) return 'Planning again needs the list of matches so far';
   const booked = new Set();
   for (const match of matches) {
     if (!isRound(match?.round) || !isWithin(match.court, LIMITS.courts)) {
@@ -123,17 +112,13 @@ function matchesProblem({ pairing, matches, fromRound }, byId) {
 /** Says what is wrong with a request for a schedule, or returns null. */
 export function inputProblem(input, isReplan) {
   const problem = settingsProblem(input ?? {}) ?? entrantsProblem(input);
-  if (problem) {
-    return problem;
-  }
+  if (problem) return problem;
   const { pairing, entrants, positionSplit } = input;
   const fixed = pairing === 'fixed';
   const byId = new Map(entrants.map(entrant => [entrant.id, entrant]));
   // Arrivals and exits may unbalance a session that is under way. An odd player out comes first.
   const mustBalance = positionSplit && !isReplan && !(fixed && entrants.length % 2 === 1);
-  if (mustBalance && positionBalance(entrants).missing) {
-    return POSITION_ERROR;
-  }
+  if (mustBalance && positionBalance(entrants).missing) return POSITION_ERROR;
   return (
     (fixed ? pairsProblem(input, byId) : null) ??
     (fixed && positionSplit ? pairPositionsProblem(input, byId) : null) ??

@@ -36,9 +36,7 @@ function* fillByClaim(meetings, { pairCount, courts, isPresent, arrives, hasLeft
     const list = [];
     while (list.length < courts) {
       const next = maxBy(left, claimOf);
-      if (claimOf(next) === 0) {
-        break;
-      }
+      if (claimOf(next) === 0) break;
       list.push(next);
       free[next[0]] = free[next[1]] = false;
     }

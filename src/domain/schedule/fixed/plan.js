@@ -1,7 +1,8 @@
 import memoize from 'lodash/memoize.js';
 import uniqBy from 'lodash/uniqBy.js';
+import { isStarted } from '../../matches.js';
 import { isAway, leavingRound, tooFewError } from '../attendance.js';
-import { isStarted, newMatch } from '../match.js';
+import { newMatch } from '../match.js';
 import { backFirst } from '../positions.js';
 import { circleOrder } from './circle.js';
 import { packMeetings } from './pack.js';

@@ -23,9 +23,7 @@ function mightFit(meetings, roundCount, { courts, isPresent }) {
 
 /** The meetings that must leave a round for this one to enter it, or null if it may not. */
 function bumpedBy(meeting, list, round, { courts, isPresent, arrives, random }) {
-  if (!isPresent(meeting[0], round) || !isPresent(meeting[1], round)) {
-    return null;
-  }
+  if (!isPresent(meeting[0], round) || !isPresent(meeting[1], round)) return null;
   const bumped = list.filter(other => other.includes(meeting[0]) || other.includes(meeting[1]));
   if (bumped.length === 0 && list.length === courts) {
     bumped.push(list[Math.floor(random() * courts)]);
@@ -62,9 +60,7 @@ function* absorbLastRound(original, field) {
       ];
     }
     homeless.push(...(place?.bumped ?? [meeting]));
-    if (steps % STEPS_PER_SLICE < rounds.length) {
-      yield;
-    }
+    if (steps % STEPS_PER_SLICE < rounds.length) yield;
   }
   return homeless.length === 0 ? rounds : null;
 }

@@ -1,115 +1,60 @@
-// A seat's side is seat >> 1, its match seat >> 2, and its place in the side seat & 1.
-import { createMoves } from './moves.js';
-import { createRests } from './rests.js';
+import { createWalk } from './walk.js';
 
-/** A few milliseconds of interpreted work. */
-const STEPS_PER_SLICE = 2000;
-/** The chance of taking a move that costs one point, at the start and at the end. */
-const FIRST_ODDS = 0.35;
-const LAST_ODDS = 0.03;
-const NEGLIGIBLE_CHANCE = 1e-5;
-/** Tries given to a seat whose partnership is overused, for each one that other seats get. */
-const FOCUSED_TRIES = 16;
-const SIDE_SWAP_SHARE = 0.15;
-/** How likely a resting player is to be tried, against one on court. */
-const BENCH_SHARE = 0.6;
+// The budget is in steps, never in time, so that every device finds the same schedule. One step is
+// the work of weighing one player for one seat.
+const CLUB_SIZE = 24;
+/** With overtime, about 200 ms of interpreted work for a club, rising to 1 s for 48 players. */
+const CLUB_STEPS = 2.2e6;
+const STEPS_PER_EXTRA_PLAYER = 0.35e6;
+/** Slower cooling than this, for each player and open seat, gains less than cooling again. */
+const STEPS_PER_CHOICE = 1000;
+const MOST_PASSES = 4;
+const STAGES_PER_PASS = 200;
 
-/**
- * How moves are judged at `progress`, from 0 to 1. Repeated partners are cheap at first, which
- * lets opponents settle, and later outweigh them. Powers come from multiplying, which gives the
- * same bits in every engine.
- */
-function rulesAt(progress) {
-  const odds = FIRST_ODDS + (LAST_ODDS - FIRST_ODDS) * progress;
-  const chances = [];
-  for (let chance = 1; chance > NEGLIGIBLE_CHANCE; chance *= odds) {
-    chances.push(chance);
-  }
+/** The chance that a move may cost one point more, at the start of a pass and at its end. */
+const FIRST_ODDS = 0.65;
+const LAST_ODDS = 0.15;
+
+/** Repeated partners are cheap at first, which lets opponents settle. By this stage they must go. */
+const MENDING_STAGE = 140;
+const FIRST_PARTNER_WEIGHT = 1.5;
+const MENDING_PARTNER_WEIGHT = 4;
+const MENDING_ODDS = 0.85;
+/** The share of the budget that may be added to hold that stage until they have gone. */
+const OVERTIME = 0.5;
+
+/** Only + - * and / are used, which give the same bits in every engine. */
+function rulesAt(stage) {
+  const ease = (from, to, progress) => from + (to - from) * progress * progress;
+  const odds = ease(FIRST_ODDS, LAST_ODDS, stage / STAGES_PER_PASS);
+  const urgency = stage / MENDING_STAGE;
   return {
-    chances,
-    partnerWeight: Math.round(2 + 4 * progress * progress),
-    /** While a partnership is being mended, the cost in opponents is halved this many times. */
-    halvings: Math.floor(4 * progress * progress),
+    odds,
+    mendingOdds: ease(odds, MENDING_ODDS, Math.min(1, urgency)),
+    partnerWeight: Math.round(ease(FIRST_PARTNER_WEIGHT, MENDING_PARTNER_WEIGHT, urgency)),
   };
 }
 
-/** A random walk over fair schedules that remembers the best: by partners, then by opponents. */
-function createWalk(board, rota, { split, random }) {
-  const { seats, roundOf, starts, partners, opponents, fairPrices } = board;
-  const { prices } = partners;
-  const rests = createRests(board, rota);
-  const { benches } = rests;
-  const firstSeat = starts[board.firstRound];
-  const snapshot = () => ({
-    seats: seats.slice(),
-    partners: partners.cost,
-    opponents: opponents.cost,
-  });
-  let best = snapshot();
-  let seat = firstSeat;
-  let mending = false;
-  let { chances, partnerWeight, halvings } = rulesAt(0);
-
-  const { swapPlayers, swapSides, tradeRests } = createMoves(board, rests, {
-    considers: asPartners => partnerWeight * asPartners < chances.length,
-    accepts(asPartners, asOpponents) {
-      const cost = partnerWeight * asPartners + (mending ? asOpponents >> halvings : asOpponents);
-      return cost <= 0 || (cost < chances.length && random() < chances[cost]);
-    },
-    onChange() {
-      if ((partners.cost - best.partners || opponents.cost - best.opponents) < 0) {
-        best = snapshot();
-      }
-    },
-  });
-
-  /** Tries one move on the current seat, and returns the steps that it took. */
-  function tryMove() {
-    const round = roundOf[seat];
-    const start = starts[round];
-    const size = starts[round + 1] - start;
-    const bench = benches[round];
-    const draw = random() * (size + BENCH_SHARE * bench.length);
-    const place = draw | 0;
-    if (place >= size) {
-      return tradeRests(seat, bench[(random() * bench.length) | 0]);
-    }
-    const other = start + (split ? (place & ~1) | (seat & 1) : place);
-    if (other >> 2 !== seat >> 2 && draw - place < SIDE_SWAP_SHARE) {
-      return swapSides(seat, other);
-    }
-    return swapPlayers(seat, other >> 1 === seat >> 1 ? other ^ 2 : other);
-  }
-
-  return function advance(progress) {
-    ({ chances, partnerWeight, halvings } = rulesAt(progress));
-    let tries = 0;
-    for (let steps = 0; steps < STEPS_PER_SLICE;) {
-      mending = prices[seat][seats[seat]][seats[seat ^ 1]] > fairPrices[seat];
-      steps += tryMove();
-      if (!mending || ++tries === FOCUSED_TRIES) {
-        seat = seat + 1 < seats.length ? seat + 1 : firstSeat;
-        tries = 0;
-      }
-    }
-    return best;
-  };
+function planPasses(players, openSeats) {
+  const budget = CLUB_STEPS + STEPS_PER_EXTRA_PLAYER * Math.max(0, players - CLUB_SIZE);
+  const stepsPerPass = Math.min(budget, STEPS_PER_CHOICE * players * openSeats);
+  return { stepsPerPass, passes: Math.min(MOST_PASSES, Math.floor(budget / stepsPerPass)) };
 }
 
-/** Simulated annealing. It stops early on a schedule that counting shows cannot be bettered. */
+/** Simulated annealing. Returns the best seats found, at once if they cannot be bettered. */
 export function* anneal(board, rota, evening) {
-  const advance = createWalk(board, rota, evening);
-  const isPerfect = best =>
-    best.partners <= board.partnerFloor && best.opponents <= board.opponentFloor;
-  let best = advance(0);
-  for (
-    let done = STEPS_PER_SLICE;
-    done < evening.steps && !isPerfect(best);
-    done += STEPS_PER_SLICE
-  ) {
+  const { positions, effort = 1 } = evening;
+  const { seats, firstSeat, cost, floor } = board;
+  const { best, advance } = createWalk(board, rota, evening);
+  const { stepsPerPass, passes } = planPasses(positions.length, seats.length - firstSeat);
+  const stages = passes * STAGES_PER_PASS;
+  let overtime = OVERTIME * stages;
+  for (let done = 0; done < stages && !best.isPerfect;) {
     yield;
-    best = advance(done / evening.steps);
+    const stage = done % STAGES_PER_PASS;
+    advance((effort * stepsPerPass) / STAGES_PER_PASS, rulesAt(stage));
+    if (stage === MENDING_STAGE && cost.partners > floor.partners && overtime > 0) overtime--;
+    else done++;
   }
-  const starts = board.starts.slice(board.firstRound);
-  return rota.map((_, round) => best.seats.slice(starts[round], starts[round + 1]));
+  return best;
 }

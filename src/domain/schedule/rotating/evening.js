@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import range from 'lodash/range.js';
+import { playersOf } from '../../matches.js';
 import { isAway } from '../attendance.js';
-import { playersOf } from '../match.js';
 import { ANY, roleOf } from './roles.js';
 
 /** Restates a request in the search's terms, where a player is their place among the entrants. */
@@ -23,7 +23,7 @@ export function describeEvening({
   );
   return {
     positions: entrants.map(entrant => (positionSplit ? roleOf(entrant) : ANY)),
-    split: Boolean(positionSplit),
+    split: positionSplit,
     attendance: numbers.map(round => players.filter(player => !isAway(entrants[player], round))),
     history: lineUps.slice(0, firstOpenRound - 1),
     draft: lineUps.slice(firstOpenRound - 1),

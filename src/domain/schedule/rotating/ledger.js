@@ -2,21 +2,14 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import times from 'lodash/times.js';
 
-/** The fewest repeats possible when `meetings` are spread over `couples`. */
-export function fewestRepeats(meetings, couples) {
-  const each = Math.floor(meetings / couples);
-  return (couples * each * (each - 1)) / 2 + (meetings % couples) * each;
-}
-
 /**
- * Keeps the cost of one kind of meeting: as partners, or as opponents. A scope is a run of seats,
- * `{from, to, weight}`, and any two meetings of the same couple cost the weights of all the scopes
- * that hold both.
+ * Prices one kind of meeting: as partners, or as opponents. Any two meetings of the same couple
+ * cost the weights of all the scopes that hold both.
  *
  * The scopes' ends cut the seats into stretches. Each stretch has a table of what one more meeting
  * there would cost, so pricing a move takes one look-up a couple however many scopes there are.
  */
-export function createLedger(playerCount, scopes) {
+export function createLedger(playerCount, scopes, { meetingsPerMatch }) {
   const cuts = sortBy([...new Set(scopes.flatMap(({ from, to }) => [from, to]))]);
   const starts = cuts.slice(0, -1);
   const holds = (scope, seat) => scope.from <= seat && seat < scope.to;
@@ -24,29 +17,47 @@ export function createLedger(playerCount, scopes) {
     starts.map(other => sumBy(scopes, s => (holds(s, one) && holds(s, other) ? s.weight : 0))),
   );
   const tables = starts.map(() => times(playerCount, () => Array(playerCount).fill(0)));
+  const affected = weights.map(shared =>
+    tables.map((table, at) => ({ table, weight: shared[at] })).filter(({ weight }) => weight > 0),
+  );
+  const fairTimes = ({ from, to, couples }) =>
+    Math.ceil(((to - from) * meetingsPerMatch) / (4 * couples));
+  const fair = starts.map(seat =>
+    sumBy(scopes, s => (holds(s, seat) ? s.weight * fairTimes(s) : 0)),
+  );
   const stretchOf = starts.flatMap((from, stretch) =>
     Array(cuts[stretch + 1] - from).fill(stretch),
   );
 
-  const ledger = {
-    cost: 0,
+  return {
     /** `prices[seat][one][other]` is the cost of adding a meeting of the two at that seat. */
     prices: stretchOf.map(stretch => tables[stretch]),
     /** The part of that price which comes from a meeting already at the seat. */
     ownWeights: stretchOf.map(stretch => weights[stretch][stretch]),
+    /** The highest price that a couple at the seat has when all couples meet evenly. */
+    fairPrices: stretchOf.map(stretch => fair[stretch]),
+    /** The most tables that one change writes to. */
+    upkeep: Math.max(...affected.map(list => list.length)),
     sharedWeight: (seat, otherSeat) => weights[stretchOf[seat]][stretchOf[otherSeat]],
 
-    /** Adds a meeting (`sign` 1) or takes one away (-1). */
-    record(seat, one, other, sign) {
-      const home = stretchOf[seat];
-      const shared = weights[home];
-      const price = tables[home][one][other];
-      ledger.cost += sign > 0 ? price : shared[home] - price;
-      for (let stretch = 0; stretch < shared.length; stretch++) {
-        const table = tables[stretch];
-        table[other][one] = table[one][other] += sign * shared[stretch];
+    /** Records a meeting, and returns what it cost. */
+    add(seat, one, other) {
+      const price = tables[stretchOf[seat]][one][other];
+      for (const { table, weight } of affected[stretchOf[seat]]) {
+        table[other][one] = table[one][other] += weight;
+      }
+      return price;
+    },
+
+    /** Records that `player` now meets `gained` instead of `lost`. */
+    replace(seat, player, lost, gained) {
+      const list = affected[stretchOf[seat]];
+      for (let index = 0; index < list.length; index++) {
+        const { table, weight } = list[index];
+        const row = table[player];
+        table[lost][player] = row[lost] -= weight;
+        table[gained][player] = row[gained] += weight;
       }
     },
   };
-  return ledger;
 }

@@ -1,19 +1,27 @@
-// A seat's partner is seat ^ 1; it faces seat ^ 2 and seat ^ 3; its match is seat >> 2.
 import { NOT_REPAID, UNFAIR } from './rests.js';
 
-/** The work in steps of pricing a move and of reseating one player, so a step takes a steady time. */
-const PRICING = 1;
-const RESEATING = 2;
+// The work of each part of a move in steps, set so that a step takes a steady time.
+const PRICING_STEPS = 10;
+const TRADING_STEPS = 12;
+const SEATING_STEPS = 6;
+const TABLE_STEPS = 2;
 
 /**
  * The three changes that the search tries. Each is priced from the ledgers without being made, and
- * is made only if `accepts(partnerChange, opponentChange)`. Most fail on partners alone, so
- * `considers(partnerChange)` is asked first. Each returns the steps that it took.
+ * is made only if `isAffordable(partnerChange, opponentChange)`. Each returns the steps that it took.
  */
-export function createMoves(board, { seatInReturn, bringOn }, { considers, accepts, onChange }) {
-  const { seats, partners, opponents, put } = board;
+export function createMoves(board, { seatInReturn, bringOn }, isAffordable) {
+  const { seats, partners, opponents, cost, put } = board;
   const { prices: partnerPrices, ownWeights: partnerWeights } = partners;
   const { prices: opponentPrices, ownWeights: opponentWeights } = opponents;
+  const reseating = SEATING_STEPS + TABLE_STEPS * (partners.upkeep + 2 * opponents.upkeep);
+
+  function pay(asPartners, asOpponents) {
+    if (!isAffordable(asPartners, asOpponents)) return false;
+    cost.partners += asPartners;
+    cost.opponents += asOpponents;
+    return true;
+  }
 
   function partnerChange(seat, player) {
     const prices = partnerPrices[seat][seats[seat ^ 1]];
@@ -40,20 +48,14 @@ export function createMoves(board, { seatInReturn, bringOn }, { considers, accep
     const one = seats[seat];
     const other = seats[otherSeat];
     const asPartners = partnerChange(seat, other) + partnerChange(otherSeat, one);
-    if (!considers(asPartners)) {
-      return PRICING;
-    }
     let asOpponents = opponentChange(seat, other) + opponentChange(otherSeat, one);
     if (seat >> 2 === otherSeat >> 2) {
       // Across one net, the two still face each other.
       asOpponents += 2 * (opponentPrices[seat][one][other] - opponentWeights[seat]);
     }
-    if (!accepts(asPartners, asOpponents)) {
-      return PRICING;
-    }
+    if (!pay(asPartners, asOpponents)) return PRICING_STEPS;
     swap(seat, otherSeat);
-    onChange();
-    return PRICING + 2 * RESEATING;
+    return PRICING_STEPS + 2 * reseating;
   }
 
   function sideChange(seat, fromSeat) {
@@ -72,24 +74,19 @@ export function createMoves(board, { seatInReturn, bringOn }, { considers, accep
       opponentChange(seat ^ 1, seats[otherSeat ^ 1]) +
       opponentChange(otherSeat, seats[seat]) +
       opponentChange(otherSeat ^ 1, seats[seat ^ 1]);
-    if (!accepts(asPartners, asOpponents)) {
-      return PRICING;
-    }
+    if (!pay(asPartners, asOpponents)) return PRICING_STEPS;
     swap(seat, otherSeat);
     swap(seat ^ 1, otherSeat ^ 1);
-    onChange();
-    return PRICING + 4 * RESEATING;
+    return PRICING_STEPS + 4 * reseating;
   }
 
   const faces = (seat, player) =>
     seats[seat ^ 2] === player || seats[seat ^ 3] === player ? 1 : 0;
 
-  /** A resting player takes a seat, and hands one back later if the rests require it. */
+  /** A resting player takes a seat, and hands over one in another round if the rests require it. */
   function tradeRests(seat, taker) {
     const returned = seatInReturn(seat, taker);
-    if (returned === UNFAIR) {
-      return PRICING;
-    }
+    if (returned === UNFAIR) return TRADING_STEPS;
     const giver = seats[seat];
     let asPartners = partnerChange(seat, taker);
     let asOpponents = opponentChange(seat, taker);
@@ -102,15 +99,12 @@ export function createMoves(board, { seatInReturn, bringOn }, { considers, accep
       asOpponents += opponentChange(returned, giver);
       asOpponents -= 2 * sameOpponents * opponents.sharedWeight(seat, returned);
     }
-    if (!accepts(asPartners, asOpponents)) {
-      return 3 * PRICING;
-    }
+    if (!pay(asPartners, asOpponents)) return TRADING_STEPS + 2 * PRICING_STEPS;
     bringOn(seat, taker);
     if (returned !== NOT_REPAID) {
       bringOn(returned, giver);
     }
-    onChange();
-    return 3 * PRICING + 3 * RESEATING;
+    return 2 * (TRADING_STEPS + PRICING_STEPS + reseating);
   }
 
   return { swapPlayers, swapSides, tradeRests };

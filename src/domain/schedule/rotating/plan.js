@@ -1,20 +1,13 @@
-import { defaultRounds, tooFewError, usableCourts } from '../attendance.js';
-import { lastRound, newMatch } from '../match.js';
+import { lastRoundOf } from '../../matches.js';
+import { defaultRounds, leavingRound, tooFewError, usableCourts } from '../attendance.js';
+import { newMatch } from '../match.js';
 import { POSITION_ERROR, positionBalance } from '../positions.js';
 import { shuffled } from '../random.js';
-import { readDesign } from './book.js';
+import { readDesign, searchDesign } from './book.js';
 import { describeEvening } from './evening.js';
 import { alternateRoles, fillableCourts, roleOf } from './roles.js';
 import { searchLineUps } from './search.js';
 import { settleRoundsUnderWay } from './substitutes.js';
-
-/** About 200 ms of interpreted work for a club, and 1 s for 48. Tiny groups have little to search. */
-function stepBudget(players) {
-  const clubSteps = 220000;
-  return players <= 24
-    ? Math.min(clubSteps, 2500 * players * players)
-    : clubSteps + 40000 * (players - 24);
-}
 
 function toMatches(lineUps, entrants, firstRound) {
   const matches = [];
@@ -34,28 +27,28 @@ function toMatches(lineUps, entrants, firstRound) {
   return matches;
 }
 
-/** The book's line-ups, for an evening that starts afresh with everyone there; otherwise null. */
-function lookUpDesign({ firstOpenRound, courts, positionSplit }, entrants, rounds) {
-  if (firstOpenRound > 1 || entrants.some(entrant => entrant.away?.length > 0)) {
-    return null;
-  }
-  let cast = entrants.map((_, player) => player);
-  if (positionSplit) {
-    if (entrants.length % 2 === 1 || positionBalance(entrants).missing) {
-      return null;
-    }
-    const positions = entrants.map(roleOf);
-    cast = alternateRoles(cast, positions, positions);
-  }
-  return readDesign(cast, usableCourts(cast.length, courts), positionSplit, rounds);
+/** The entrants in a design's order, or null unless the same balanced group plays from the start. */
+function castFor({ entrants, firstOpenRound, positionSplit }) {
+  const cast = entrants.filter(entrant => !entrant.away?.length);
+  const isSteady = entrants.every(entrant => !entrant.away?.length || leavingRound(entrant) === 1);
+  if (firstOpenRound > 1 || !isSteady || cast.length < 4) return null;
+  if (!positionSplit) return cast;
+  if (positionBalance(cast).missing) return null;
+  const positions = cast.map(roleOf);
+  return alternateRoles([...cast.keys()], positions, positions).map(player => cast[player]);
+}
+
+function* planByDesign({ courts, rounds, positionSplit }, cast) {
+  const players = cast.length;
+  const size = { players, courts: usableCourts(players, courts), split: positionSplit };
+  const lineUps = readDesign(size, rounds) ?? (yield* searchDesign(size, rounds)).lineUps;
+  return { matches: toMatches(lineUps, cast, 1) };
 }
 
 function unplayableRound({ attendance, history, positions, courts }) {
   for (let round = history.length + 1; round <= attendance.length; round++) {
     const present = attendance[round - 1];
-    if (present.length < 4) {
-      return tooFewError(round);
-    }
+    if (present.length < 4) return tooFewError(round);
     if (fillableCourts(present, positions, courts) === 0) {
       return `${POSITION_ERROR}: round ${round} would not have two of each`;
     }
@@ -63,35 +56,23 @@ function unplayableRound({ attendance, history, positions, courts }) {
   return null;
 }
 
-function* planBySearch(request, design) {
+function* planAroundChanges(request) {
   const { entrants, firstOpenRound, rounds } = request;
-  const kept = settleRoundsUnderWay(request);
-  if (rounds < firstOpenRound) {
-    return { matches: kept };
-  }
-  yield;
+  const kept = yield* settleRoundsUnderWay(request);
+  if (rounds < firstOpenRound) return { matches: kept };
   const planned = request.matches.filter(match => match.round >= firstOpenRound);
   const evening = describeEvening({ ...request, matches: [...kept, ...planned] });
   const error = unplayableRound(evening);
-  if (error) {
-    return { error };
-  }
+  if (error) return { error };
   yield;
-  const lineUps = yield* searchLineUps({
-    ...evening,
-    draft: design ?? evening.draft,
-    steps: stepBudget(entrants.length),
-  });
+  const { lineUps } = yield* searchLineUps(evening);
   return { matches: [...kept, ...toMatches(lineUps, entrants, firstOpenRound)] };
 }
 
-export function* planRotating(request) {
-  const entrants = shuffled(request.entrants, request.random);
-  const usualRounds = defaultRounds(entrants.length);
-  const rounds = request.rounds ?? (lastRound(request.matches) || usualRounds);
-  const design = lookUpDesign(request, entrants, rounds);
-  if (design && rounds === usualRounds) {
-    return { matches: toMatches(design, entrants, 1) };
-  }
-  return yield* planBySearch({ ...request, entrants, rounds }, design);
+export function planRotating(given) {
+  const entrants = shuffled(given.entrants, given.random);
+  const rounds = given.rounds ?? (lastRoundOf(given.matches) || defaultRounds(entrants.length));
+  const request = { ...given, entrants, rounds };
+  const cast = castFor(request);
+  return cast ? planByDesign(request, cast) : planAroundChanges(request);
 }

@@ -14,7 +14,6 @@ export function createRests({ seats, roundOf, seatOf, firstRound, put }, rota) {
   const loads = byRound(round => [...round.loads]);
   const limits = byRound(round => round.limits);
   const roles = byRound(round => round.roles);
-  const benches = byRound(({ present, lineUp }) => present.filter(one => !lineUp.includes(one)));
   const recent = [...rota[rota.length - 1].recent];
 
   function mayRest(player, round, playsInstead) {
@@ -24,16 +23,14 @@ export function createRests({ seats, roundOf, seatOf, firstRound, put }, rota) {
     }
     let last = round;
     do {
-      if (last - first >= limits[last][player]) {
-        return false;
-      }
+      if (last - first >= limits[last][player]) return false;
       last++;
     } while (last < roundCount && last !== playsInstead && seatOf[last][player] === RESTING);
     return true;
   }
 
   /** The later seat that `taker` must hand over in return for `seat`, NOT_REPAID or UNFAIR. */
-  function seatInReturn(seat, taker) {
+  function laterSeat(seat, taker) {
     const giver = seats[seat];
     const round = roundOf[seat];
     let later = round;
@@ -46,19 +43,29 @@ export function createRests({ seats, roundOf, seatOf, firstRound, put }, rota) {
     if (later === round || !fitsSeat(roles[round][taker], seat) || !mayRest(giver, round, later)) {
       return UNFAIR;
     }
-    if (later === roundCount) {
-      return recent[giver] > recent[taker] ? NOT_REPAID : UNFAIR;
-    }
+    if (later === roundCount) return recent[giver] > recent[taker] ? NOT_REPAID : UNFAIR;
     const returned = seatOf[later][taker];
     return fitsSeat(roles[later][giver], returned) && mayRest(taker, later, round)
       ? returned
       : UNFAIR;
   }
 
+  /** The same, in either direction: a `taker` who is not behind hands over an earlier seat. */
+  function seatInReturn(seat, taker) {
+    const giver = seats[seat];
+    const round = roundOf[seat];
+    if (loads[round][giver] > loads[round][taker]) return laterSeat(seat, taker);
+    for (let earlier = round - 1; earlier >= firstRound; earlier--) {
+      const returned = seatOf[earlier][taker];
+      if (returned >= 0 && seatOf[earlier][giver] === RESTING) {
+        return laterSeat(returned, giver) === seat ? returned : UNFAIR;
+      }
+    }
+    return UNFAIR;
+  }
+
   function bringOn(seat, player) {
-    const bench = benches[roundOf[seat]];
     const benched = seats[seat];
-    bench[bench.indexOf(player)] = benched;
     for (let round = roundOf[seat]; round < roundCount; round++) {
       loads[round][benched]--;
       loads[round][player]++;
@@ -68,5 +75,5 @@ export function createRests({ seats, roundOf, seatOf, firstRound, put }, rota) {
     put(seat, player);
   }
 
-  return { benches, seatInReturn, bringOn };
+  return { seatInReturn, bringOn };
 }

@@ -7,9 +7,7 @@ export const FRONT = 1;
 export const ANY = 2;
 
 export function roleOf({ position }) {
-  if (position === 'back') {
-    return BACK;
-  }
+  if (position === 'back') return BACK;
   return position === 'front' ? FRONT : ANY;
 }
 
@@ -45,9 +43,12 @@ export function assignRoles(present, positions, history) {
   return roles;
 }
 
-/** Seats players back, front, back, front, moving as few as possible out of their role. */
+/**
+ * Seats players back, front, back, front, moving as few as possible out of their role. Of an odd
+ * number, the last can play both.
+ */
 export function alternateRoles(playing, positions, roles) {
   const forwardness = { [BACK]: -1, [ANY]: 0, [FRONT]: 1 };
   const line = sortBy(playing, one => forwardness[positions[one]] + forwardness[roles[one]]);
-  return line.map((_, seat) => line[Math.floor(seat / 2) + ((seat % 2) * line.length) / 2]);
+  return line.map((_, seat) => line[seat % 2 === BACK ? seat >> 1 : line.length - 1 - (seat >> 1)]);
 }

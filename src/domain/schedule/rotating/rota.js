@@ -53,9 +53,7 @@ function pickPlayers({ present, roles, limits, seatCount }, turns, { positions, 
       turns[one].recent - turns[other].recent ||
       one - other,
   );
-  if (!split) {
-    return line.slice(0, seatCount);
-  }
+  if (!split) return line.slice(0, seatCount);
   const mixed = interleaveRoles(line, roles, turns);
   const room = [seatCount / 2, seatCount / 2, seatCount];
   const playing = [...mixed]

@@ -1,7 +1,8 @@
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
+import { isStarted, playersOf } from '../../matches.js';
 import { isAway } from '../attendance.js';
-import { isStarted, newMatch, playersOf } from '../match.js';
+import { newMatch } from '../match.js';
 import { backFirst } from '../positions.js';
 import { describeEvening } from './evening.js';
 import { queueAfter } from './queue.js';
@@ -42,16 +43,12 @@ function benchFor(match, side, request) {
 /** The first choice of one entrant a seat in which every side `fits`, or null. */
 function firstLineUp(choices, fits, chosen = []) {
   const seat = chosen.length;
-  if (seat === choices.length) {
-    return chosen;
-  }
+  if (seat === choices.length) return chosen;
   for (const entrant of choices[seat]) {
     const possible =
       !chosen.includes(entrant) && (seat % 2 === 0 || fits([chosen[seat - 1], entrant]));
     const lineUp = possible && firstLineUp(choices, fits, [...chosen, entrant]);
-    if (lineUp) {
-      return lineUp;
-    }
+    if (lineUp) return lineUp;
   }
   return null;
 }
@@ -60,9 +57,7 @@ function firstLineUp(choices, fits, chosen = []) {
 function withStandIns(match, request) {
   const { entrants, positionSplit } = request;
   const seated = playersOf(match).map(id => entrants.find(entrant => entrant.id === id));
-  if (isStarted(match) || !seated.some(entrant => isAway(entrant, match.round))) {
-    return match;
-  }
+  if (isStarted(match) || !seated.some(entrant => isAway(entrant, match.round))) return match;
   const choices = seated.map((entrant, seat) =>
     isAway(entrant, match.round)
       ? benchFor(match, seat < 2 ? match.sideA : match.sideB, request)
@@ -77,12 +72,15 @@ function withStandIns(match, request) {
 }
 
 /** The matches of the rounds under way, with nobody left in one that they are away for. */
-export function settleRoundsUnderWay(request) {
+export function* settleRoundsUnderWay(request) {
   const underWay = request.matches.filter(match => match.round < request.firstOpenRound);
-  return underWay.reduce((matches, match) => {
+  let matches = underWay;
+  for (const match of underWay) {
     const settled = withStandIns(match, { ...request, matches });
-    return settled === match
-      ? matches
-      : matches.flatMap(one => (one === match ? (settled ?? []) : one));
-  }, underWay);
+    if (settled !== match) {
+      matches = matches.flatMap(one => (one === match ? (settled ?? []) : one));
+      yield;
+    }
+  }
+  return matches;
 }
