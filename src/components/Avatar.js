@@ -1,5 +1,6 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { initialOf } from '../domain';
+import { DELETED_MARK, initialOf } from '../domain';
 import { color, radius } from '../theme/theme';
 import Txt from './Txt';
 
@@ -12,7 +13,7 @@ const Avatar = ({ name, width = 36, tone = 'accent', ringed }) => (
     style={[styles.disc, { width, height: width, borderColor: color[tone] }, ringed && styles.ring]}
   >
     <Txt kind="heading" tone={tone} allowFontScaling={false} style={{ fontSize: width * 0.42 }}>
-      {NUMBERED.exec(name)?.[1] ?? initialOf(name)}
+      {NUMBERED.exec(name)?.[1] ?? initialOf(name.replace(DELETED_MARK, ''))}
     </Txt>
   </View>
 );
@@ -27,4 +28,4 @@ const styles = StyleSheet.create({
   ring: { borderWidth: 2 },
 });
 
-export default Avatar;
+export default memo(Avatar);

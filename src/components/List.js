@@ -7,7 +7,7 @@ const List = props => (
     tabIndex={0}
     initialNumToRender={8}
     maxToRenderPerBatch={6}
-    windowSize={5}
+    windowSize={3}
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={layout.list}
     ListHeaderComponentStyle={layout.stack}

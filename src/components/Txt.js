@@ -1,4 +1,5 @@
 import mapValues from 'lodash/mapValues';
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { color, textScale, type } from '../theme/theme';
 
@@ -15,4 +16,4 @@ const kinds = StyleSheet.create(type);
 const tones = StyleSheet.create(mapValues(color, value => ({ color: value })));
 const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
 
-export default Txt;
+export default memo(Txt);

@@ -5,6 +5,13 @@ const ON_TIME = 'Aoi, Ben, Chloe, Dev, Emi, Finn, Gus, Hana, Ivy, Jun, Kai, Lena
 const includes = name => match => match.sides.flat().includes(name);
 const inRound = (matches, wanted) => matches.filter(({ round }) => round === wanted);
 
+const wholeSchedule = async phone => {
+  await phone.tap(/^Show \d+ matches played/);
+  const matches = await phone.schedule();
+  await phone.tap(/^Hide/);
+  return matches;
+};
+
 const apply = async phone => {
   await phone.tap('Apply');
   await phone.sees('Schedule updated');
@@ -34,7 +41,6 @@ test('14 players on 3 courts: one comes late, one is hurt and a court is lost', 
   };
   await play(1);
   await phone.page.context().setOffline(true);
-  await phone.tap('Show 3 matches played');
   await play(2);
 
   await phone.manage('Add a latecomer');
@@ -44,7 +50,7 @@ test('14 players on 3 courts: one comes late, one is hurt and a court is lost', 
   await phone.tap('Preview');
   await phone.sees('Noor will join');
   await apply(phone);
-  const joined = await phone.schedule();
+  const joined = await wholeSchedule(phone);
   expect(joined.slice(0, 6)).toEqual(
     planned.slice(0, 6).map(match => ({ ...match, score: '21–15' })),
   );
@@ -69,7 +75,7 @@ test('14 players on 3 courts: one comes late, one is hurt and a court is lost', 
   for (const round of [5, 6, 7, 8]) await play(round);
   await phone.sees('20/20 done');
 
-  const played = await phone.schedule();
+  const played = await wholeSchedule(phone);
   expect(played.slice(9).filter(includes(hurt))).toEqual([]);
   expect(new Set(played.flatMap(({ sides }) => sides.map(side => side.sort().join()))).size).toBe(
     40,

@@ -9,17 +9,19 @@ import { layout } from '../../../theme/theme';
 import { formatKind } from '../../../utils/format';
 import Progress from '../../session/components/Progress';
 import { selectIsOrganizer } from '../../session/sessionsSlice';
+import { useSession } from '../../session/useSession';
 import SyncBadge from '../../sharing/components/SyncBadge';
 
-const SessionCard = ({ session }) => {
+const SessionCard = ({ sessionId }) => {
   const navigation = useNavigation();
-  const organizer = useSelector(state => selectIsOrganizer(state, session.id));
+  const session = useSession(sessionId);
+  const organizer = useSelector(state => selectIsOrganizer(state, sessionId));
   return (
-    <Card onPress={() => navigation.navigate('Session', { sessionId: session.id })}>
+    <Card onPress={() => navigation.navigate('Session', { sessionId })}>
       <Txt kind="heading">{session.name}</Txt>
       <View style={layout.wrap}>
         <Badge text={organizer ? 'Organizer' : 'Joined'} />
-        <SyncBadge sessionId={session.id} />
+        <SyncBadge sessionId={sessionId} />
         <Txt tone="muted">{formatKind(session)}</Txt>
       </View>
       <Progress matches={session.matches} />

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import List from '../../../components/List';
@@ -8,10 +8,11 @@ import { layout } from '../../../theme/theme';
 import { selectActiveSessions } from '../../session/sessionsSlice';
 import SessionCard from '../components/SessionCard';
 
-const renderSession = ({ item }) => <SessionCard session={item} />;
+const selectSessionIds = state => selectActiveSessions(state).map(session => session.id);
+const renderSession = ({ item }) => <SessionCard sessionId={item} />;
 
 const ActiveSessionsScreen = ({ navigation }) => {
-  const sessions = useSelector(selectActiveSessions);
+  const sessionIds = useSelector(selectSessionIds, shallowEqual);
   const leadsTo = screen => ({ style: layout.fill, onPress: () => navigation.navigate(screen) });
   return (
     <Screen
@@ -25,7 +26,8 @@ const ActiveSessionsScreen = ({ navigation }) => {
       }
     >
       <List
-        data={sessions}
+        data={sessionIds}
+        keyExtractor={id => id}
         renderItem={renderSession}
         ListEmptyComponent={
           <EmptyState

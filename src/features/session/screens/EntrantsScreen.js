@@ -1,6 +1,5 @@
 import isEqual from 'lodash/isEqual';
 import { memo, useMemo } from 'react';
-import { useSelector } from 'react-redux';
 import Avatar from '../../../components/Avatar';
 import Captioned from '../../../components/Captioned';
 import Card from '../../../components/Card';
@@ -17,8 +16,6 @@ import {
   withPresence,
 } from '../../../utils/format';
 import EntrantSheet from '../components/EntrantSheet';
-import { selectSelf } from '../sessionsSlice';
-import { useSession } from '../useSession';
 
 const EntrantRow = memo(({ sessionId, record, positionSplit, marked }) => {
   const points = formatScore(record.scored, record.conceded);
@@ -42,17 +39,14 @@ const EntrantRow = memo(({ sessionId, record, positionSplit, marked }) => {
   );
 }, isEqual);
 
-const EntrantsScreen = ({ route }) => {
-  const { sessionId } = route.params;
-  const session = useSession(sessionId);
-  const selfId = useSelector(state => selectSelf(state, sessionId));
+const EntrantsScreen = ({ session, selfId }) => {
   const records = useMemo(() => playerRecords(session), [session]);
   return (
     <List
       data={records}
       renderItem={({ item }) => (
         <EntrantRow
-          sessionId={sessionId}
+          sessionId={session.id}
           record={item}
           positionSplit={session.positionSplit}
           marked={item.id === selfId}

@@ -1,5 +1,4 @@
 import { useCallback, useMemo } from 'react';
-import { useSelector } from 'react-redux';
 import List from '../../../components/List';
 import { openSheet } from '../../../components/overlay/overlays';
 import Podium from '../../../components/ranking/Podium';
@@ -7,13 +6,9 @@ import RankingRow from '../../../components/ranking/RankingRow';
 import Txt from '../../../components/Txt';
 import { isDone, labelledRanking } from '../../../domain';
 import EntrantSheet from '../components/EntrantSheet';
-import { selectSelf } from '../sessionsSlice';
-import { useSession } from '../useSession';
 
-const LiveRankingScreen = ({ route }) => {
-  const { sessionId } = route.params;
-  const session = useSession(sessionId);
-  const selfId = useSelector(state => selectSelf(state, sessionId));
+const LiveRankingScreen = ({ session, selfId }) => {
+  const sessionId = session.id;
   const rows = useMemo(
     () => labelledRanking(session).map(row => ({ ...row, id: row.entityId })),
     [session],

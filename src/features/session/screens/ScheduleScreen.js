@@ -11,9 +11,8 @@ import ResultSheet from '../components/ResultSheet';
 import RoundList from '../components/RoundList';
 import SelfCard from '../components/SelfCard';
 import SelfSheet from '../components/SelfSheet';
-import { selectIsOrganizer, selectSelf } from '../sessionsSlice';
+import { selectIsOrganizer } from '../sessionsSlice';
 import { useFinish } from '../useFinish';
-import { useSession } from '../useSession';
 
 const AllPlayed = ({ session }) => {
   const organizer = useSelector(state => selectIsOrganizer(state, session.id));
@@ -30,10 +29,8 @@ const AllPlayed = ({ session }) => {
 };
 
 /** Played rounds fold away, so that the top of the list is always who plays now and next. */
-const ScheduleScreen = ({ route }) => {
-  const { sessionId } = route.params;
-  const session = useSession(sessionId);
-  const selfId = useSelector(state => selectSelf(state, sessionId));
+const ScheduleScreen = ({ session, selfId }) => {
+  const sessionId = session.id;
   const [unfolded, setUnfolded] = useState(false);
   const active = session.status === 'active';
   const all = useMemo(() => roundsOf(session), [session]);

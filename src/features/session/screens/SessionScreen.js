@@ -1,5 +1,4 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { memo, useEffect } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Banner from '../../../components/Banner';
@@ -7,26 +6,13 @@ import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
 import { closeSheet, openSheet } from '../../../components/overlay/overlays';
 import Screen from '../../../components/Screen';
-import { TAB_NAVIGATOR } from '../../../navigation/TabBar';
+import SessionTabs from '../../../navigation/SessionTabs';
 import { space } from '../../../theme/theme';
 import LeaveButton from '../../sharing/components/LeaveButton';
 import SharingBar from '../../sharing/components/SharingBar';
 import OrganizerMenu from '../components/OrganizerMenu';
 import Progress from '../components/Progress';
 import { selectIsOrganizer, selectSession } from '../sessionsSlice';
-import EntrantsScreen from './EntrantsScreen';
-import LiveRankingScreen from './LiveRankingScreen';
-import ScheduleScreen from './ScheduleScreen';
-
-const Tabs = createBottomTabNavigator();
-
-const SessionTabs = memo(params => (
-  <Tabs.Navigator {...TAB_NAVIGATOR} backBehavior="none">
-    <Tabs.Screen name="Schedule" component={ScheduleScreen} initialParams={params} />
-    <Tabs.Screen name="Ranking" component={LiveRankingScreen} initialParams={params} />
-    <Tabs.Screen name="Players" component={EntrantsScreen} initialParams={params} />
-  </Tabs.Navigator>
-));
 
 const SessionScreen = ({ navigation, route }) => {
   const { sessionId } = route.params;
