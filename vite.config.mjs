@@ -21,9 +21,20 @@ const jsxInJs = {
   },
 };
 
+// Their names hold a hash. Drawing a ranking as a picture loads them again, offline too.
+const cachedAssets = {
+  name: 'cached-assets',
+  configurePreviewServer({ middlewares }) {
+    middlewares.use('/assets', (request, response, next) => {
+      response.setHeader('Cache-Control', 'max-age=31536000, immutable');
+      next();
+    });
+  },
+};
+
 export default defineConfig({
   root: here('web'),
-  plugins: [jsxInJs],
+  plugins: [jsxInJs, cachedAssets],
   define: { global: 'globalThis', __DEV__: 'false', 'process.env.JEST_WORKER_ID': 'undefined' },
   resolve: {
     extensions: ['.web.js', '.web.ts', '.web.tsx', '.mjs', '.js', '.ts', '.tsx', '.json'],

@@ -19,7 +19,7 @@ const historySlice = createSlice({
     historyLoaded(state) {
       state.loaded = true;
     },
-    /** Whether a backup is being chosen and read. */
+    /** Whether a backup is being read. */
     restoringChanged(state, { payload: restoring }) {
       state.restoring = restoring;
     },

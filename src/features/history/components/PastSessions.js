@@ -68,7 +68,7 @@ const PastSessions = () => {
         data={items}
         keyExtractor={keyOf}
         renderItem={renderItem}
-        initialNumToRender={6}
+        initialNumToRender={5}
         keyboardDismissMode="on-drag"
         ListHeaderComponent={trends.length > 0 && <View style={layout.wrap}>{trends}</View>}
         ListEmptyComponent={

@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy';
 import { memo, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Tap from '../../../components/Tap';
@@ -7,23 +8,31 @@ import { figuresOf } from '../wording';
 import RankMark from './RankMark';
 
 const HEADINGS = { wins: 'W-L', winRate: 'Win%', pointDiff: '+/−' };
-const FIGURE_WIDTH = 9;
+const FIGURE_WIDTH = 8;
+const LEAST_NAME_WIDTH = 112;
+// The screen's margins, the rank, and the gaps between the five cells.
+const SPACING = 2 * space.lg + space.xl + 4 * space.sm;
 
-/** The columns of figures, each as wide as its longest. The one in `order` stands out. */
+/**
+ * The columns of `figures`, each as wide as its longest; the one in `order` stands out. Where they
+ * leave a name too little room, rows are `stacked`: the name has a line of its own.
+ */
 export const useColumns = (rows, order) => {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   return useMemo(() => {
+    const scale = Math.min(fontScale, textScale.bar);
     const lines = [HEADINGS, ...rows.map(figuresOf)];
-    return Object.keys(HEADINGS).map(field => {
-      const longest = Math.max(...lines.map(line => line[field].length));
-      const width = longest * FIGURE_WIDTH * Math.min(fontScale, textScale.bar);
-      return { field, leads: field === order, style: { minWidth: width, textAlign: 'right' } };
+    const figures = Object.keys(HEADINGS).map(field => {
+      const minWidth = Math.max(...lines.map(line => line[field].length)) * FIGURE_WIDTH * scale;
+      return { field, leads: field === order, style: { minWidth, textAlign: 'right' } };
     });
-  }, [rows, order, fontScale]);
+    const room = width - SPACING - sumBy(figures, 'style.minWidth');
+    return { figures, stacked: room < LEAST_NAME_WIDTH * scale };
+  }, [rows, order, width, fontScale]);
 };
 
 const cellsOf = (columns, texts, { kind, tone }) =>
-  columns.map(({ field, leads, style }) => (
+  columns.figures.map(({ field, leads, style }) => (
     <Txt
       key={field}
       kind={kind}
@@ -48,6 +57,24 @@ export const TableRow = memo(({ row, columns, onPress }) => {
   const place = row.rank ? `Rank ${row.rank}` : 'Unranked';
   const spoken = [place, row.label, ...Object.values(figures), row.note].filter(Boolean);
   const Line = onPress ? Tap : View;
+  const name = (
+    <Txt kind={onPress ? 'strong' : 'label'} maxFontSizeMultiplier={textScale.bar}>
+      {row.label}
+    </Txt>
+  );
+  const cells = (
+    <>
+      <View style={layout.fill}>
+        {!columns.stacked && name}
+        {Boolean(row.note) && (
+          <Txt kind="caption" tone="muted" maxFontSizeMultiplier={textScale.bar}>
+            {row.note}
+          </Txt>
+        )}
+      </View>
+      {cellsOf(columns, figures, { kind: 'label', tone: 'text' })}
+    </>
+  );
   return (
     <Line
       accessible
@@ -57,17 +84,14 @@ export const TableRow = memo(({ row, columns, onPress }) => {
       style={styles.row}
     >
       <RankMark row={row} />
-      <View style={layout.fill}>
-        <Txt kind={onPress ? 'strong' : 'label'} maxFontSizeMultiplier={textScale.bar}>
-          {row.label}
-        </Txt>
-        {Boolean(row.note) && (
-          <Txt kind="caption" tone="muted" maxFontSizeMultiplier={textScale.bar}>
-            {row.note}
-          </Txt>
-        )}
-      </View>
-      {cellsOf(columns, figures, { kind: 'label', tone: 'text' })}
+      {columns.stacked ? (
+        <View style={layout.fill}>
+          {name}
+          <View style={layout.row}>{cells}</View>
+        </View>
+      ) : (
+        cells
+      )}
     </Line>
   );
 });

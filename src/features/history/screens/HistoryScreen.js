@@ -1,10 +1,11 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
-import IconButton from '../../../components/IconButton';
 import { openSheet } from '../../../components/overlay/overlays';
 import Screen from '../../../components/Screen';
+import { space } from '../../../theme/theme';
 import { counted } from '../../../utils/format';
 import HistoryLoading from '../components/HistoryLoading';
 import PastSessions from '../components/PastSessions';
@@ -50,8 +51,11 @@ const HistoryScreen = () => {
       title="History"
       subtitle={ready && length > 0 && counted(length, 'finished session')}
       actions={
-        <IconButton
-          icon="dots-vertical"
+        <Button
+          kind="quiet"
+          icon="tray-arrow-up"
+          title="Backup"
+          style={styles.backup}
           label="Backup and export"
           disabled={!ready}
           onPress={() => openSheet(<TransferMenu />)}
@@ -62,5 +66,7 @@ const HistoryScreen = () => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ backup: { marginRight: space.md } });
 
 export default HistoryScreen;

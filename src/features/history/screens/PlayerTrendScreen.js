@@ -28,7 +28,7 @@ const PlayerTrendScreen = ({ route }) => {
   const person = useSelector(selectPeople).get(playerId);
   const trend = useMemo(() => playerTrend(summaries, playerId), [summaries, playerId]);
   const played = trend.points.length > 0;
-  const content = played ? <TrendDetails person={person} trend={trend} /> : NO_TREND;
+  const content = played ? <TrendDetails playerId={playerId} trend={trend} /> : NO_TREND;
   return (
     <Screen
       title={person?.label ?? 'Player trend'}

@@ -4,10 +4,14 @@ import Button from '../../../components/Button';
 import Sheet from '../../../components/overlay/Sheet';
 import Podium from '../../../components/ranking/Podium';
 import Txt from '../../../components/Txt';
+import { LIMITS } from '../../../domain';
 import { color, layout, space } from '../../../theme/theme';
 import { TableHead, TableRow, useColumns } from '../components/Table';
 import { figuresOf, rankingText } from '../wording';
 import { fileName, sharePicture, shareText } from './share';
+
+// Any one session fits. A season of hundreds would make a picture too tall for a phone's memory.
+const MOST_PICTURED = LIMITS.players.max;
 
 /** Previews a ranking as a picture, and shares it as that or as text. `time` dates the file. */
 const ShareSheet = ({ title, subtitle, rows, order = 'wins', time }) => {
@@ -50,10 +54,11 @@ const ShareSheet = ({ title, subtitle, rows, order = 'wins', time }) => {
         <View style={styles.body}>
           <Podium rows={rows} figure={row => figuresOf(row)[order]} />
           <TableHead columns={columns} />
-          {rows.map(row => (
+          {rows.slice(0, MOST_PICTURED).map(row => (
             <TableRow key={row.id} row={row} columns={columns} />
           ))}
           <Txt kind="caption" tone="muted" centered style={styles.credit}>
+            {rows.length > MOST_PICTURED && `The first ${MOST_PICTURED} of ${rows.length} · `}
             Doubles Bracket
           </Txt>
         </View>

@@ -8,6 +8,9 @@ import { selectClub } from '../historySelectors';
 import { restoringChanged, summariesAdded, summarySaved } from '../historySlice';
 import { fileName, shareFile } from './share';
 
+// The picker was closed, or a double tap found it already open.
+const NO_CHOICE = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
+
 export const backUp = () => (dispatch, getState) => {
   const now = Date.now();
   const text = writeBackup(selectClub(getState()), now);
@@ -15,23 +18,28 @@ export const backUp = () => (dispatch, getState) => {
 };
 
 /** Resolves to `{backup}` or `{error}`, or to neither if no file was chosen. */
-const chooseBackup = async () => {
+const chooseBackup = () => async dispatch => {
   try {
     // Any type of file is offered: chat apps and drives often relabel a JSON file.
     const [{ uri, size }] = await pick();
     const error = backupSizeProblem(size);
     if (error) return { error };
+    dispatch(restoringChanged(true));
     // iOS gives no text at all for a file that is not UTF-8.
     const text = (await (await fetch(uri)).text()) ?? '\ufffd';
     return await runInSlices(backupSteps(text));
   } catch ({ code, message }) {
-    if (code === errorCodes.OPERATION_CANCELED) return {};
-    return { error: `The file could not be read: ${message}` };
+    if (NO_CHOICE.includes(code)) return {};
+    return { error: `The file could not be read: ${message}.` };
+  } finally {
+    dispatch(restoringChanged(false));
   }
 };
 
-const additionsOf = ({ summaries, players }) =>
-  `${counted(summaries.length, 'session')} and ${counted(players.length, 'player')}`;
+const additionsOf = ({ summaries, players }) => {
+  const listed = players.filter(player => !player.deleted);
+  return `${counted(summaries.length, 'session')} and ${counted(listed.length, 'player')}`;
+};
 
 const questionAbout = (backup, merge) => {
   const { length } = merge.matched;
@@ -60,9 +68,7 @@ const refuse = error => ask({ title: 'Not restored', message: `${error} Nothing 
 export const restore =
   () =>
   async (dispatch, getState, { saved }) => {
-    dispatch(restoringChanged(true));
-    const { backup, error } = await chooseBackup();
-    dispatch(restoringChanged(false));
+    const { backup, error } = await dispatch(chooseBackup());
     if (!backup) return error && refuse(error);
 
     const plan = () => mergeBackup(selectClub(getState()), backup);

@@ -2,10 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import Card from '../../../../components/Card';
 import StatBoxes from '../../../../components/StatBoxes';
 import Txt from '../../../../components/Txt';
-import { streakOf } from '../../../../domain';
+import { matchCountOf, streakOf } from '../../../../domain';
 import { color, font, layout, radius, space } from '../../../../theme/theme';
-import { countedMatches, formatDiff, formatRecord } from '../../../../utils/format';
-import { medalOf } from '../RankMark';
+import { counted, countedMatches, formatDiff, formatRecord } from '../../../../utils/format';
+import { formatOrdinal } from '../../wording';
+import RankMark from '../RankMark';
 
 const FORM_MATCHES = 10;
 
@@ -32,7 +33,7 @@ const RecentForm = ({ outcomes }) => {
           Oldest to latest
         </Txt>
       </View>
-      <View style={styles.form}>
+      <View style={styles.close}>
         {recent.map((won, index) => (
           <Txt
             key={index}
@@ -50,23 +51,49 @@ const RecentForm = ({ outcomes }) => {
   );
 };
 
+const Medals = ({ points }) => {
+  const tally = [1, 2, 3].map(rank => [rank, points.filter(point => point.rank === rank).length]);
+  const spoken = tally.map(([rank, count]) => `${formatOrdinal(rank)} ${counted(count, 'time')}`);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`Podiums: ${spoken.join(', ')}`}
+      style={styles.medals}
+    >
+      <Txt kind="strong" style={styles.title}>
+        Podiums
+      </Txt>
+      {tally.map(([rank, count]) => (
+        <View key={rank} style={styles.close}>
+          <RankMark row={{ rank }} />
+          <Txt kind="label">×{count}</Txt>
+        </View>
+      ))}
+    </View>
+  );
+};
+
 /** A player's whole record, and their latest matches. */
 const RecordCard = ({ trend, outcomes }) => (
-  <Card>
+  <Card style={styles.card}>
     <StatBoxes
       stats={{
+        Matches: matchCountOf(trend),
         'W-L': formatRecord(trend),
         'Point diff': formatDiff(trend.pointDiff),
-        Firsts: trend.points.filter(point => point.rank === 1).length,
-        'Top 3': trend.points.filter(medalOf).length,
       }}
     />
+    <Medals points={trend.points} />
     <RecentForm outcomes={outcomes} />
   </Card>
 );
 
 const styles = StyleSheet.create({
-  form: { ...layout.row, gap: space.xs },
+  card: { gap: space.md },
+  medals: { ...layout.wrap, columnGap: space.md },
+  title: { flexGrow: 1 },
+  close: { ...layout.row, gap: space.xs },
   outcome: {
     flex: 1,
     maxWidth: space.xxl,

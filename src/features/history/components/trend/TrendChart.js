@@ -17,7 +17,7 @@ const Axes = memo(({ points, plot }) => (
       stroke={color.well}
     />
     {LEVELS.map(level => (
-      <Text key={level} x={plot.left - space.md} y={plot.y(level) + space.xs} textAnchor="end">
+      <Text key={level} x={plot.left - space.md} y={plot.y(level)} dy={space.xs} textAnchor="end">
         {formatRate(level)}
       </Text>
     ))}

@@ -17,18 +17,18 @@ import Verdict from './Verdict';
 
 const VIEWS = { sessions: 'Sessions', partners: 'Partners', opponents: 'Opponents' };
 const SCOPES = {
-  sessions: 'in each session, newest first',
-  partners: 'with each partner, best first',
-  opponents: 'against each opponent, best first',
+  sessions: 'Newest first',
+  partners: 'Record with each partner, best first',
+  opponents: 'Record against each opponent, best first',
 };
 
-/** All that the history says about `person`, whose `trend` has at least one point. */
-const TrendDetails = ({ person, trend }) => {
+/** All that the history says about a player whose `trend` has at least one point. */
+const TrendDetails = ({ playerId, trend }) => {
   const open = useOpen();
   const summaries = useSelector(selectSummaries);
   const people = useSelector(selectPeople);
   const [view, setView] = useState('sessions');
-  const rivals = useMemo(() => playerRivals(summaries, person.id), [summaries, person.id]);
+  const rivals = useMemo(() => playerRivals(summaries, playerId), [summaries, playerId]);
   const sessions = useMemo(() => [...trend.points].reverse(), [trend]);
   const { rows, minimum } = rivals[view] ?? { rows: sessions };
 
@@ -58,7 +58,7 @@ const TrendDetails = ({ person, trend }) => {
           <Standouts rivals={rivals} people={people} onPress={open.trend} />
           <RecordCard trend={trend} outcomes={rivals.outcomes} />
           <ViewTabs views={VIEWS} value={view} onChange={setView} />
-          <Txt tone="muted">{`${person.label}’s record ${SCOPES[view]}`}</Txt>
+          <Txt tone="muted">{SCOPES[view]}</Txt>
         </>
       }
     />
