@@ -8,9 +8,6 @@ import { selectClub } from '../historySelectors';
 import { restoringChanged, summariesAdded, summarySaved } from '../historySlice';
 import { fileName, shareFile } from './share';
 
-// The picker was closed, or a double tap found it already open.
-const NO_CHOICE = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
-
 export const backUp = () => (dispatch, getState) => {
   const now = Date.now();
   const text = writeBackup(selectClub(getState()), now);
@@ -29,7 +26,8 @@ const chooseBackup = () => async dispatch => {
     const text = (await (await fetch(uri)).text()) ?? '\ufffd';
     return await runInSlices(backupSteps(text));
   } catch ({ code, message }) {
-    if (NO_CHOICE.includes(code)) return {};
+    // The picker was closed, or a double tap found it already open.
+    if ([errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS].includes(code)) return {};
     return { error: `The file could not be read: ${message}.` };
   } finally {
     dispatch(restoringChanged(false));
