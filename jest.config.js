@@ -9,15 +9,12 @@ const untranspiled = [
   'standard-navigation',
 ];
 
+const babel = options => ({ '\\.(m?js|tsx?)$': ['babel-jest', { configFile: false, ...options }] });
+
 const inNode = (name, options) => ({
   displayName: name,
   testEnvironment: 'node',
-  transform: {
-    '\\.m?js$': [
-      'babel-jest',
-      { configFile: false, presets: [['@babel/preset-env', { targets: { node: 'current' } }]] },
-    ],
-  },
+  transform: babel({ presets: [['@babel/preset-env', { targets: { node: 'current' } }]] }),
   transformIgnorePatterns: ['node_modules/(?!@react-native-async-storage/)'],
   ...options,
 });
@@ -29,8 +26,11 @@ const asPhone = (platform, other) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   testMatch: ['<rootDir>/tests/components/**/*.test.js', `!**/*.${other}.test.js`],
   setupFiles: ['<rootDir>/tests/components/nativeModules.js'],
-  moduleNameMapper: { '\\.ttf$': '<rootDir>/tests/components/font.js' },
-  transform: { '\\.mjs$': 'babel-jest' },
+  moduleNameMapper: { '\\.ttf$|^@env$': '<rootDir>/tests/components/nothing.js' },
+  transform: babel({
+    presets: ['module:@react-native/babel-preset'],
+    plugins: ['react-native-worklets/plugin'],
+  }),
   transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],
 });
 

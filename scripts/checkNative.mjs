@@ -27,9 +27,9 @@ const checkLinking = platform => {
   assert.deepEqual(missing, [], `Not autolinked for ${platform}: ${missing}`);
 };
 
-const checkCodegen = (platform, folder) => {
+const checkCodegen = async (platform, folder) => {
   const generator = 'node_modules/react-native/scripts/generate-codegen-artifacts.js';
-  run(`node ${generator} --path . --targetPlatform ${platform} --outputPath ${folder}`, {
+  await run(`node ${generator} --path . --targetPlatform ${platform} --outputPath ${folder}`, {
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const written = readdirSync(folder, { recursive: true }).join();
@@ -39,11 +39,11 @@ const checkCodegen = (platform, folder) => {
   assert.deepEqual(missing, [], `No ${platform} code was generated for ${missing}`);
 };
 
-const compileBundle = (platform, folder) => {
+const compileBundle = async (platform, folder) => {
   const [bundle, bytecode] = [`${folder}/index.bundle`, `${folder}/index.hbc`];
   const options = `--dev false --minify false --entry-file index.js --assets-dest ${folder}`;
-  run(`npx react-native bundle --platform ${platform} ${options} --bundle-output ${bundle}`);
-  run(`${HERMESC} -w -O0 -emit-binary -out ${bytecode} ${bundle}`);
+  await run(`npx react-native bundle --platform ${platform} ${options} --bundle-output ${bundle}`);
+  await run(`${HERMESC} -w -O0 -emit-binary -out ${bytecode} ${bundle}`);
   return statSync(bytecode).size;
 };
 
@@ -65,8 +65,8 @@ for (const platform of ['android', 'ios']) {
   rmSync(folder, { recursive: true, force: true });
   mkdirSync(folder, { recursive: true });
   checkLinking(platform);
-  checkCodegen(platform, folder);
-  const megabytes = (compileBundle(platform, folder) / 2 ** 20).toFixed(1);
+  await checkCodegen(platform, folder);
+  const megabytes = ((await compileBundle(platform, folder)) / 2 ** 20).toFixed(1);
   console.log(
     `${platform}: ${nativePackages.length} libraries linked, ${megabytes} MB of bytecode`,
   );
