@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { color, radius, space } from '../../theme/theme';
 import { formatRecord } from '../../utils/format';
 import Avatar from '../Avatar';
@@ -11,11 +11,16 @@ export const MEDALS = { 1: 'gold', 2: 'silver', 3: 'bronze' };
 const STEP_HEIGHTS = { 1: 56, 2: 44, 3: 32 };
 const NAMES_SHOWN = 3;
 
-const Step = ({ rank, rows, figure }) => {
+const Step = ({ rank, rows, figure, onPress }) => {
   const tone = MEDALS[rank];
   const shown = rows.slice(0, NAMES_SHOWN);
   return (
-    <View style={styles.place}>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => rows.length === 1 && onPress?.(rows[0])}
+      style={styles.place}
+    >
       {rank === 1 && <Icon name="crown" tone={tone} />}
       <View style={styles.faces}>
         {shown.map(row => (
@@ -42,15 +47,15 @@ const Step = ({ rank, rows, figure }) => {
           {rank}
         </Txt>
       </View>
-    </View>
+    </Pressable>
   );
 };
 
 /**
  * The first three ranks, each with its `figure`. Those who share a rank share its step. The rows
- * below say it all aloud.
+ * below say it all aloud, and do what `onPress` does.
  */
-const Podium = ({ rows, figure = formatRecord }) => {
+const Podium = ({ rows, figure = formatRecord, onPress }) => {
   const placed = groupBy(
     rows.filter(row => MEDALS[row.rank] && row.winRate !== null),
     'rank',
@@ -60,7 +65,7 @@ const Podium = ({ rows, figure = formatRecord }) => {
   return (
     <View aria-hidden testID="podium" style={styles.podium}>
       {ranks.map(rank => (
-        <Step key={rank} rank={rank} rows={placed[rank]} figure={figure} />
+        <Step key={rank} rank={rank} rows={placed[rank]} figure={figure} onPress={onPress} />
       ))}
     </View>
   );

@@ -25,7 +25,7 @@ const LiveRankingScreen = ({ session, selfId }) => {
       )}
       ListHeaderComponent={
         <>
-          <Podium rows={rows} />
+          <Podium rows={rows} onPress={openRow} />
           <Txt tone="muted">
             {session.matches.some(isDone)
               ? 'By wins, then win rate, point difference and head-to-head'
