@@ -1,8 +1,10 @@
+import cloneDeepWith from 'lodash/cloneDeepWith.js';
 import pick from 'lodash/pick.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { array, boolean, number, string } from 'yup';
 import { field, shapeProblem } from '../fields.js';
 import { LIMITS } from '../limits.js';
+import { cleanName } from '../names.js';
 import { scheduleProblem, stateProblem } from '../operations/integrity.js';
 import { runSteps } from '../schedule/index.js';
 import { summarize } from '../summary.js';
@@ -93,6 +95,14 @@ const parseFile = text => {
   }
 };
 
+/** A file that went through an editor may spell its names in another Unicode form. */
+const withCleanNames = value =>
+  cloneDeepWith(value, (inner, key) => {
+    if (key === 'matches') return inner;
+    const isName = (key === 'name' || key === 'label') && typeof inner === 'string';
+    return isName ? cleanName(inner) : undefined;
+  });
+
 const playedMatches = session => session.matches.map(match => ({ ...match, state: 'done' }));
 
 const sessionProblem = session =>
@@ -120,10 +130,13 @@ export function* backupSteps(text) {
   // Trimming also drops a byte order mark.
   const { file, error } = tooLarge ? { error: tooLarge } : parseFile(text.trim());
   if (error) return { error };
-  const fileProblem = shapeProblem(fileShape, file) ?? repeatProblem(file.players, 'id', 'player');
+  const players = withCleanNames(file.players);
+  const fileProblem =
+    shapeProblem(fileShape, { ...file, players }) ?? repeatProblem(players, 'id', 'player');
   if (fileProblem) return damaged(fileProblem);
   const summaries = [];
-  for (const session of file.sessions) {
+  for (const entry of file.sessions) {
+    const session = withCleanNames(entry);
     const problem = sessionProblem(session);
     if (problem) return damaged(problem, ` in session ${summaries.length + 1}`);
     summaries.push(summaryOf(session));
@@ -131,7 +144,7 @@ export function* backupSteps(text) {
   }
   const repeat = repeatProblem(summaries, 'sessionId', 'session');
   if (repeat) return damaged(repeat);
-  return { backup: { createdAt: file.createdAt, players: file.players, summaries } };
+  return { backup: { createdAt: file.createdAt, players, summaries } };
 }
 
 /** Gives `{backup: {createdAt, players, summaries}}`, or `{error}` with the cause. */

@@ -47,8 +47,13 @@ test('a version-1 backup opens whole', () => {
 });
 
 test('a backup that an editor saved again is the same backup', () => {
-  const resaved = `\ufeff${JSON.stringify(JSON.parse(TEXT), null, 2)}\n`.replace(/\n/g, '\r\n');
-  expect(readBackup(resaved)).toEqual(readBackup(TEXT));
+  const club = {
+    players: [player('Zoe', { name: 'Zoë' })],
+    summaries: [{ ...TIED_CUP, name: 'ダブルス' }],
+  };
+  const indented = JSON.stringify(JSON.parse(writeBackup(club, 1)), null, 2);
+  const resaved = `\ufeff${indented}\n`.replace(/\n/g, '\r\n').normalize('NFD');
+  expect(readBackup(resaved)).toEqual({ backup: { createdAt: 1, ...club } });
 });
 
 describe('a file is refused with its cause', () => {

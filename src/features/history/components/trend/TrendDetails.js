@@ -16,7 +16,7 @@ import { RivalRow, SessionRow } from './TrendRows';
 import Verdict from './Verdict';
 
 const VIEWS = { sessions: 'Sessions', partners: 'Partners', opponents: 'Opponents' };
-const SCOPES = {
+const ORDERS = {
   sessions: 'Newest first',
   partners: 'Record with each partner, best first',
   opponents: 'Record against each opponent, best first',
@@ -28,9 +28,14 @@ const TrendDetails = ({ playerId, trend }) => {
   const summaries = useSelector(selectSummaries);
   const people = useSelector(selectPeople);
   const [view, setView] = useState('sessions');
-  const rivals = useMemo(() => playerRivals(summaries, playerId), [summaries, playerId]);
+  // What is below the chart takes a pass over every match, so the chart does not wait for it.
+  const [charted, setCharted] = useState(false);
+  const rivals = useMemo(
+    () => (charted ? playerRivals(summaries, playerId) : null),
+    [charted, summaries, playerId],
+  );
   const sessions = useMemo(() => [...trend.points].reverse(), [trend]);
-  const { rows, minimum } = rivals[view] ?? { rows: sessions };
+  const { rows, minimum } = rivals?.[view] ?? { rows: sessions };
 
   const renderSession = ({ item }) => <SessionRow point={item} onPress={open.session} />;
   const renderRival = ({ item, index }) => (
@@ -46,7 +51,8 @@ const TrendDetails = ({ playerId, trend }) => {
 
   return (
     <List
-      data={rows}
+      data={rivals ? rows : []}
+      onLayout={() => setCharted(true)}
       keyExtractor={item => `${view} ${item.sessionId ?? item.id}`}
       renderItem={view === 'sessions' ? renderSession : renderRival}
       // The header alone fills the first screen.
@@ -55,10 +61,14 @@ const TrendDetails = ({ playerId, trend }) => {
         <>
           <Verdict trend={trend} />
           <ChartCard trend={trend} onOpenSession={open.session} />
-          <Standouts rivals={rivals} people={people} onPress={open.trend} />
-          <RecordCard trend={trend} outcomes={rivals.outcomes} />
-          <ViewTabs views={VIEWS} value={view} onChange={setView} />
-          <Txt tone="muted">{SCOPES[view]}</Txt>
+          {rivals && (
+            <>
+              <Standouts rivals={rivals} people={people} onPress={open.trend} />
+              <RecordCard trend={trend} outcomes={rivals.outcomes} />
+              <ViewTabs views={VIEWS} value={view} onChange={setView} />
+              <Txt tone="muted">{ORDERS[view]}</Txt>
+            </>
+          )}
         </>
       }
     />
