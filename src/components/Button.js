@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
   plain: { borderWidth: 1, borderColor: color.outline },
   quiet: { minHeight: size.touch, borderRadius: radius.control, backgroundColor: color.accentWash },
   danger: { borderWidth: 1, borderColor: color.bad },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 });
 
 export default Button;

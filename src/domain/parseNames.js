@@ -1,16 +1,19 @@
 import { cleanName, nameKey, namesByKey, rosterNameProblem } from './names.js';
 
-const SEPARATORS = /[\r\n\u2028\u2029\t,，;；、､]/;
+// What lies between separators. A spreadsheet's quoted cell may hold some.
+const ITEM = / *"[^"]*"(?= *(?:[\r\n\t,;]|$))|[^\r\n\u2028\u2029\t,，;；、､]+/g;
 const BULLET = /^(?:[-*+>•‣◦·・･●○■□▪◆◇‐–—−－＊✓✔✅☑☐]\ufe0f?\s*)+/;
 const NUMBERING =
   /^(?:[(（[]?[\d０-９]{1,4}\s*[.．)）\]:：]|[\d０-９]{1,4}\s*[-–—]\s|[#＃][\d０-９]{1,4}[.:]?|[①-⑳㉑-㉟]|(?:\d\ufe0f?\u20e3)+|🔟|[\d０-９]{1,4}$)\s*/;
 const BARE_NUMBER = /^[\d０-９]{1,4} /;
 const QUOTED = /^["“](.*)["”]$/;
+const CHAT_MARKUP = /^```.*|(\*{1,2})([^*\s][^*]*)\1/g;
+const HEADING = /[:：]$|^(?:names?|players?|no\.|#|名前|氏名|参加者)$/i;
 
 const listedNames = text => {
-  const items = text
-    .split(SEPARATORS)
-    .map(item => cleanName(item).replace(BULLET, '').replace(NUMBERING, ''));
+  const items = (text.match(ITEM) ?? []).map(item =>
+    cleanName(item).replace(CHAT_MARKUP, '$2').replace(BULLET, '').replace(NUMBERING, ''),
+  );
   // "1 Aoi" is numbering in a list numbered that way; a lone "50 Cent" is a name.
   const numbered = items.filter(item => BARE_NUMBER.test(item)).length > 1;
   return items
@@ -25,7 +28,10 @@ export const parseNames = (text, existingNames = []) => {
   const problems = [];
   for (const name of listedNames(text)) {
     const key = nameKey(name);
-    const reason = added.has(key) ? 'Listed twice' : rosterNameProblem(name, taken);
+    const reason =
+      (HEADING.test(name) && 'Looks like a heading') ||
+      (added.has(key) && 'Listed twice') ||
+      rosterNameProblem(name, taken);
     if (reason) {
       problems.push({ name, reason });
     } else {

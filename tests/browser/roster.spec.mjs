@@ -28,8 +28,8 @@ test('a name that is taken or too long is refused with the reason, and stays typ
 
 test('a pasted list is previewed, added, searched and kept', async ({ phone }) => {
   await phone.tap('Paste a list');
-  await phone.field('Names').fill('1. Zoë\n2) Ben、アオイ\n• ben');
-  await phone.sees('New: Zoë, Ben, アオイ');
+  await phone.field('Names').fill('Who is in?\n1. Zoë\n2) Ben、アオイ\n• ben');
+  await phone.check('Who is in?');
   await phone.sees('Left out ben: Listed twice');
   await phone.tap('Add 3 players');
   await phone.field('Search players').fill('ZOE');

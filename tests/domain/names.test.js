@@ -18,6 +18,7 @@ describe('a pasted list', () => {
     ['numbering with places still free', '1.Aoi\n2 - Ben Li\n#3 佐藤\n4.\n5.'],
     ['Japanese numbering', '①Aoi\n２．Ben Li\n（３）佐藤'],
     ['emoji numbering', '1️⃣ Aoi\n2️⃣ Ben Li\n3️⃣ 佐藤'],
+    ['a chat’s bold and code marks', '```text\n*Aoi*\n* **Ben Li**\n3. *佐藤*\n```'],
     ['bullets', '- Aoi\n• Ben Li\n・佐藤'],
     ['a chat’s invisible marks', '1.\u2060 \u2060Aoi\n2. \u202aBen Li\u202c\n\u200e3. 佐藤'],
   ])('is read from %s', (kind, text) => {
@@ -41,6 +42,14 @@ describe('a pasted list', () => {
         { name: long, reason: 'A name can have at most 20 characters' },
       ],
     });
+  });
+
+  test('leaves out headings, and keeps a quoted cell together', () => {
+    const { names, problems } = parseNames('Tonight:\nNo.\tName\n1\t"Li, Ben"\n2\t"Ace" Aoi', []);
+    expect(names).toEqual(['Li, Ben', '"Ace" Aoi']);
+    expect(problems).toEqual(
+      ['Tonight:', 'No.', 'Name'].map(name => ({ name, reason: 'Looks like a heading' })),
+    );
   });
 
   test('stops at a roster of 1,000', () => {

@@ -1,18 +1,21 @@
+import difference from 'lodash/difference';
 import xor from 'lodash/xor';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../../components/Button';
+import Chip from '../../../components/Chip';
 import Field from '../../../components/Field';
 import { closeSheet } from '../../../components/overlay/overlays';
 import Sheet from '../../../components/overlay/Sheet';
 import Toggle from '../../../components/Toggle';
 import Txt from '../../../components/Txt';
 import { nameKey, parseNames } from '../../../domain';
-import { space } from '../../../theme/theme';
+import { layout, space } from '../../../theme/theme';
 import { counted } from '../../../utils/format';
 import { newPlayer, playersSaved, selectPlayersByName, selectRoster } from '../rosterSlice';
 
+const CHIPS_SHOWN = 100;
 const PROBLEMS_SHOWN = 30;
 
 /**
@@ -25,6 +28,7 @@ const PasteSheet = ({ onCheckIn }) => {
   const byName = useSelector(selectPlayersByName);
   const [text, setText] = useState('');
   const [afresh, setAfresh] = useState([]);
+  const [unwanted, setUnwanted] = useState([]);
   const existingNames = useMemo(() => roster.map(player => player.name), [roster]);
   const { names, problems } = useMemo(() => parseNames(text, existingNames), [text, existingNames]);
 
@@ -32,10 +36,11 @@ const PasteSheet = ({ onCheckIn }) => {
   const isRegular = ({ name }) => Boolean(onCheckIn) && namesakeOf(name)?.deleted === false;
   const regulars = [...new Set(problems.filter(isRegular).map(({ name }) => namesakeOf(name)))];
   const leftOut = problems.filter(problem => !isRegular(problem));
-  const total = names.length + regulars.length;
+  const wanted = difference(names, unwanted);
+  const total = wanted.length + regulars.length;
 
   const add = () => {
-    const added = names.map(name =>
+    const added = wanted.map(name =>
       namesakeOf(name) && !afresh.includes(name)
         ? { ...namesakeOf(name), deleted: false }
         : newPlayer(name),
@@ -60,11 +65,22 @@ const PasteSheet = ({ onCheckIn }) => {
         multiline
         style={styles.text}
       />
-      {names.length > 0 && <Txt kind="input">New: {names.join(', ')}</Txt>}
+      {names.length > 0 && <Txt tone="muted">New players. Tap one to leave it out.</Txt>}
+      <View style={layout.wrap}>
+        {names.slice(0, CHIPS_SHOWN).map(name => (
+          <Chip
+            key={name}
+            text={name}
+            chosen={!unwanted.includes(name)}
+            onPress={() => setUnwanted(xor(unwanted, [name]))}
+          />
+        ))}
+      </View>
+      {names.length > CHIPS_SHOWN && <Txt>And {names.slice(CHIPS_SHOWN).join(', ')}</Txt>}
       {regulars.length > 0 && (
         <Txt kind="input">From the roster: {regulars.map(player => player.name).join(', ')}</Txt>
       )}
-      {names.filter(namesakeOf).map(name => (
+      {wanted.filter(namesakeOf).map(name => (
         <Toggle
           key={name}
           label={`Restore ${name}`}

@@ -57,7 +57,9 @@ const ScheduleScreen = ({ session, selfId }) => {
     <>
       {selfId && <SelfCard session={session} selfId={selfId} turns={turns} onPress={chooseSelf} />}
       <View style={layout.wrap}>
-        {!selfId && <Button kind="quiet" title="This is me" onPress={chooseSelf} />}
+        {!selfId && (
+          <Button kind="quiet" icon="account-star" title="This is me" onPress={chooseSelf} />
+        )}
         {played > 0 && (
           <Button
             kind="quiet"
