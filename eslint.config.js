@@ -13,6 +13,28 @@ const OUTSIDE_DOMAIN = {
 };
 const FROM_CALLER = 'src/domain takes the time and its seed from the caller.';
 
+// The browser has these and Hermes cannot be relied on to. `no-undef` catches missing globals.
+const NOT_IN_HERMES = [
+  { object: 'Intl' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  ...[
+    'fromAsync',
+    'withResolvers',
+    'toSorted',
+    'toReversed',
+    'toSpliced',
+    'isWellFormed',
+    'toWellFormed',
+    'union',
+    'intersection',
+    'difference',
+    'isSubsetOf',
+    'isSupersetOf',
+    'isDisjointFrom',
+  ].map(property => ({ property })),
+].map(api => ({ ...api, message: 'Phones run Hermes, which may lack it.' }));
+
 module.exports = [
   { ignores: ['android', 'ios', '**/build', 'test-results'] },
   js.configs.recommended,
@@ -32,7 +54,10 @@ module.exports = [
   {
     files: ['App.js', 'index.js', 'src/**/*.js'],
     ignores: ['src/api/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns: [FIREBASE] }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [FIREBASE] }],
+      'no-restricted-properties': ['error', ...NOT_IN_HERMES],
+    },
   },
   {
     files: ['src/domain/**/*.js'],
