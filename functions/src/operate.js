@@ -78,7 +78,9 @@ const transact = async (transaction, ref, uid, { ownerUid, sessionId, asOf, oper
   } else if (session && fresh.length) {
     if (!before) session = { ...session, code: await reserveCode(transaction), memberUids: [uid] };
     writeParts(transaction, ref, before, session);
-    if (!fresh.every(isOnOneMatch)) session = writeCheckpoint(transaction, ref, before, session);
+    if (session !== before && !fresh.every(isOnOneMatch)) {
+      session = writeCheckpoint(transaction, ref, before, session);
+    }
     put(transaction, receiptsRef, { receipts: receipts.slice(-RECEIPTS_KEPT) });
   }
 

@@ -7,10 +7,12 @@ import { isDone, namerOf, refuse } from '../../domain';
 import { viewOf } from '../session/sessionView';
 
 const scoresOf = ({ scoreA = null, scoreB = null } = {}) => ({ scoreA, scoreB });
-const isResult = ({ type }) => type === 'score' || type === 'clear';
+export const isResult = ({ type }) => type === 'score' || type === 'clear';
+
+export const noticeId = (sessionId, topic) => `${sessionId}:${topic}`;
 
 export const sessionNotice = (session, topic, fields) => ({
-  id: `${session.id}:${topic}`,
+  id: noticeId(session.id, topic),
   sessionId: session.id,
   sessionName: session.name,
   ...fields,

@@ -1,5 +1,7 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy';
+import { operationQueued } from '../session/sessionsSlice';
+import { isResult, noticeId } from './notices';
 
 /** What the user has yet to be told about their own writes. A notice stays until it is answered. */
 const noticesSlice = createSlice({
@@ -13,6 +15,11 @@ const noticesSlice = createSlice({
       delete state.byId[id];
     },
   },
+  // Entering the match's result anew answers its notice.
+  extraReducers: builder =>
+    builder.addCase(operationQueued, (state, { payload: { sessionId, operation } }) => {
+      if (isResult(operation)) delete state.byId[noticeId(sessionId, operation.matchId)];
+    }),
 });
 
 export const { noticesAdded, noticeDismissed } = noticesSlice.actions;
