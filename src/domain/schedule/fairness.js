@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
+import partition from 'lodash/partition.js';
 import { lastRoundOf, playersOf } from '../matches.js';
 import { isAway } from './attendance.js';
 
@@ -27,8 +28,21 @@ function attendanceOf(members, onCourtByRound) {
   return { played, longestWait };
 }
 
+/** The sides beyond the partnerships that exist, given the roles that players have in them. */
+function unavoidableRepeats(sides, positionSplit) {
+  const [backs, fronts] = [0, 1].map(place => new Set(sides.map(side => side[place])));
+  const playsBoth = id => !positionSplit || (backs.has(id) && fronts.has(id));
+  const [free, bound] = partition([...new Set(sides.flat())], playsBoth);
+  const boundBacks = bound.filter(id => backs.has(id)).length;
+  const [freeSides, boundSides] = partition(sides, side => side.some(playsBoth));
+  return (
+    Math.max(0, freeSides.length - free.length * ((free.length - 1) / 2 + bound.length)) +
+    Math.max(0, boundSides.length - boundBacks * (bound.length - boundBacks))
+  );
+}
+
 /** The figures that tell an organizer how fair a schedule is. */
-export function describeFairness({ pairing, entrants, pairs, matches }) {
+export function describeFairness({ pairing, entrants, pairs, positionSplit, matches }) {
   const fixed = pairing === 'fixed';
   const byRound = groupBy(matches, 'round');
   const rounds = Array.from(
@@ -48,6 +62,7 @@ export function describeFairness({ pairing, entrants, pairs, matches }) {
     fewestMatches: Math.min(matches.length, ...played),
     mostMatches: Math.max(0, ...played),
     repeatedPartners: sides.length - countMeetings(sides).length,
+    unavoidableRepeats: unavoidableRepeats(sides, positionSplit),
     mostOpposed: Math.max(0, ...countMeetings(matches.flatMap(opponentsIn))),
     longestWait: Math.max(0, ...records.map(record => record.longestWait)),
   };

@@ -1,11 +1,5 @@
 import { createWalk } from './walk.js';
 
-// The budget is in steps, never in time, so that every device finds the same schedule. One step is
-// the work of weighing one player for one seat.
-const CLUB_SIZE = 24;
-/** With overtime, about 200 ms of interpreted work for a club, rising to 1 s for 48 players. */
-const CLUB_STEPS = 2.2e6;
-const STEPS_PER_EXTRA_PLAYER = 0.35e6;
 /** Slower cooling than this, for each player and open seat, gains less than cooling again. */
 const STEPS_PER_CHOICE = 1000;
 const MOST_PASSES = 4;
@@ -35,26 +29,25 @@ function rulesAt(stage) {
   };
 }
 
-function planPasses(players, openSeats) {
-  const budget = CLUB_STEPS + STEPS_PER_EXTRA_PLAYER * Math.max(0, players - CLUB_SIZE);
-  const stepsPerPass = Math.min(budget, STEPS_PER_CHOICE * players * openSeats);
-  return { stepsPerPass, passes: Math.min(MOST_PASSES, Math.floor(budget / stepsPerPass)) };
-}
-
-/** Simulated annealing. Returns the best seats found, at once if they cannot be bettered. */
-export function* anneal(board, rota, evening) {
-  const { positions, effort = 1 } = evening;
+/**
+ * Simulated annealing for about `budget` steps. Returns the best `seats` found, whether that
+ * `isPerfect`, in which case it stops at once, and the steps `spent`.
+ */
+export function* anneal(board, rota, evening, budget) {
   const { seats, firstSeat, cost, floor } = board;
   const { best, advance } = createWalk(board, rota, evening);
-  const { stepsPerPass, passes } = planPasses(positions.length, seats.length - firstSeat);
-  const stages = passes * STAGES_PER_PASS;
+  const choices = evening.positions.length * (seats.length - firstSeat);
+  const stepsPerPass = Math.min(budget, STEPS_PER_CHOICE * choices);
+  const stepsPerStage = stepsPerPass / STAGES_PER_PASS;
+  const stages = STAGES_PER_PASS * Math.min(MOST_PASSES, Math.floor(budget / stepsPerPass));
   let overtime = OVERTIME * stages;
-  for (let done = 0; done < stages && !best.isPerfect;) {
+  let done = 0;
+  while (done < stages && !best.isPerfect) {
     yield;
     const stage = done % STAGES_PER_PASS;
-    advance((effort * stepsPerPass) / STAGES_PER_PASS, rulesAt(stage));
+    advance(stepsPerStage * (evening.effort ?? 1), rulesAt(stage));
     if (stage === MENDING_STAGE && cost.partners > floor.partners && overtime > 0) overtime--;
     else done++;
   }
-  return best;
+  return { ...best, spent: done * stepsPerStage };
 }

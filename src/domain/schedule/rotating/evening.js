@@ -26,7 +26,7 @@ export function describeEvening({
     split: positionSplit,
     attendance: numbers.map(round => players.filter(player => !isAway(entrants[player], round))),
     history: lineUps.slice(0, firstOpenRound - 1),
-    draft: lineUps.slice(firstOpenRound - 1),
+    draft: lineUps.slice(firstOpenRound - 1).filter(lineUp => lineUp.length > 0),
     courts,
     random,
   };

@@ -10,7 +10,7 @@ import times from 'lodash/times.js';
  * there would cost, so pricing a move takes one look-up a couple however many scopes there are.
  */
 export function createLedger(playerCount, scopes, { meetingsPerMatch }) {
-  const cuts = sortBy([...new Set(scopes.flatMap(({ from, to }) => [from, to]))]);
+  const cuts = sortBy([...new Set([0, ...scopes.flatMap(({ from, to }) => [from, to])])]);
   const starts = cuts.slice(0, -1);
   const holds = (scope, seat) => scope.from <= seat && seat < scope.to;
   const weights = starts.map(one =>

@@ -6,6 +6,7 @@ import { ANY } from './roles.js';
  * - `load`: matches played, except that someone who arrives starts level with the others;
  * - `recent`: matches played since the latest arrival;
  * - `wait`: rounds sat out in a row;
+ * - `isNew`: came with the latest arrival;
  * - `owed`: has arrived or returned, and has not played since.
  */
 function createQueue(playerCount) {
@@ -13,6 +14,7 @@ function createQueue(playerCount) {
     load: 0,
     recent: 0,
     wait: 0,
+    isNew: false,
     owed: false,
     away: false,
   }));
@@ -34,7 +36,7 @@ function createQueue(playerCount) {
     }
     turns.forEach((turn, player) => {
       turn.away = !present.includes(player);
-      turn.recent = arrivals.length > 0 ? 0 : turn.recent;
+      if (arrivals.length > 0) Object.assign(turn, { recent: 0, isNew: arrivals.includes(player) });
     });
   }
 

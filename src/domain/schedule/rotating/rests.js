@@ -7,14 +7,17 @@ export const NOT_REPAID = -2;
 /**
  * Lets the search change who rests without making the rests less fair. A player gives a seat to
  * someone who has played less, and takes one back in the round where the other would draw level.
+ * The latest arrivals keep the turns that they were given, so their matches never bunch.
  */
 export function createRests({ seats, roundOf, seatOf, firstRound, put }, rota) {
   const roundCount = seatOf.length;
   const byRound = pick => [...Array(firstRound).fill(null), ...rota.map(pick)];
-  const loads = byRound(round => [...round.loads]);
+  const loads = byRound(round => round.turns.map(turn => turn.load));
   const limits = byRound(round => round.limits);
   const roles = byRound(round => round.roles);
-  const recent = [...rota[rota.length - 1].recent];
+  const { turns } = rota[rota.length - 1];
+  const recent = turns.map(turn => turn.recent);
+  const isNew = turns.map(turn => turn.isNew);
 
   function mayRest(player, round, playsInstead) {
     let first = round;
@@ -43,7 +46,11 @@ export function createRests({ seats, roundOf, seatOf, firstRound, put }, rota) {
     if (later === round || !fitsSeat(roles[round][taker], seat) || !mayRest(giver, round, later)) {
       return UNFAIR;
     }
-    if (later === roundCount) return recent[giver] > recent[taker] ? NOT_REPAID : UNFAIR;
+    if (later === roundCount) {
+      // Between roles, a gift would leave one of them short of seats in the rounds that follow.
+      const isSameRole = roles[round][giver] === roles[round][taker];
+      return isSameRole && recent[giver] > recent[taker] ? NOT_REPAID : UNFAIR;
+    }
     const returned = seatOf[later][taker];
     return fitsSeat(roles[later][giver], returned) && mayRest(taker, later, round)
       ? returned
@@ -54,6 +61,7 @@ export function createRests({ seats, roundOf, seatOf, firstRound, put }, rota) {
   function seatInReturn(seat, taker) {
     const giver = seats[seat];
     const round = roundOf[seat];
+    if (isNew[giver] || isNew[taker]) return UNFAIR;
     if (loads[round][giver] > loads[round][taker]) return laterSeat(seat, taker);
     for (let earlier = round - 1; earlier >= firstRound; earlier--) {
       const returned = seatOf[earlier][taker];

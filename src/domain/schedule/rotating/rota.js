@@ -46,11 +46,14 @@ function interleaveRoles(line, roles, turns) {
 
 function pickPlayers({ present, roles, limits, seatCount }, turns, { positions, split }) {
   const claim = byClaim(turns, limits);
+  // Whoever plays both roles has twice the partners to choose from, so a spare match is theirs.
+  const playsBoth = player => roles[player] === ANY;
   const line = [...present].sort(
     (one, other) =>
       claim(one, other) ||
-      turns[other].wait - turns[one].wait ||
       turns[one].recent - turns[other].recent ||
+      playsBoth(other) - playsBoth(one) ||
+      turns[other].wait - turns[one].wait ||
       one - other,
   );
   if (!split) return line.slice(0, seatCount);
@@ -76,7 +79,7 @@ function isFairLineUp(lineUp, { present, roles, limits, seatCount }, turns) {
 /**
  * Decides who plays and who rests in each round after the history. The evening's `draft` is
  * followed for as long as it is fair. Each round records what the search needs to keep it so:
- * `loads` after the round, and `limits`, the longest wait that each player may have by then.
+ * the queue's `turns` after it, and `limits`, the longest wait that each player may have by then.
  */
 export function* planRota(evening) {
   const { history, attendance, draft } = evening;
@@ -93,9 +96,7 @@ export function* planRota(evening) {
     const lineUp = drafted ? draft[rota.length] : pickPlayers(conditions, turns, evening);
     const limits = conditions.limits.map((limit, player) => (turns[player].owed ? 0 : limit));
     closeRound(lineUp);
-    const loads = turns.map(turn => turn.load);
-    const recent = turns.map(turn => turn.recent);
-    rota.push({ ...conditions, lineUp, drafted, limits, loads, recent });
+    rota.push({ ...conditions, lineUp, drafted, limits, turns: turns.map(turn => ({ ...turn })) });
     yield;
   }
   return rota;

@@ -6,8 +6,6 @@ import { ANY } from './roles.js';
 
 /** Evenings often end early, so the opening rounds must be fair by themselves. */
 export const OPENING_ROUNDS = 8;
-/** After a late change, the same goes for this many rounds to come. */
-const NEXT_ROUNDS = 3;
 
 const MAIN_WEIGHT = 4;
 const SPACING_WEIGHT = 2;
@@ -43,7 +41,7 @@ export function chooseScopes(evening, rota, starts) {
   const end = starts[starts.length - 1];
   const scope = (from, to, weight) => ({ from, to: Math.min(to, end), weight });
   const whole = scope(0, end, MAIN_WEIGHT);
-  const openingEnd = starts[Math.max(OPENING_ROUNDS, history.length + NEXT_ROUNDS)] ?? end;
+  const openingEnd = starts[OPENING_ROUNDS] ?? end;
   const opponents = openingEnd < end ? [whole, scope(0, openingEnd, MAIN_WEIGHT)] : [whole];
 
   const partnerships = countPartnerships(evening, rota);
@@ -59,9 +57,10 @@ export function chooseScopes(evening, rota, starts) {
     .filter(({ from, to }) => cuts.some(cut => from < cut && cut < to));
   const partners = isSteady || lap >= end ? laps(MAIN_WEIGHT) : [whole, ...laps(SPACING_WEIGHT)];
 
-  const everyTwo = (positions.length * (positions.length - 1)) / 2;
+  const stillOpen = (scopes, couples) =>
+    scopes.filter(({ to }) => to > starts[history.length]).map(one => ({ ...one, couples }));
   return {
-    partners: [...partners, ...seams].map(one => ({ ...one, couples: partnerships })),
-    opponents: opponents.map(one => ({ ...one, couples: everyTwo })),
+    partners: stillOpen([...partners, ...seams], partnerships),
+    opponents: stillOpen(opponents, (positions.length * (positions.length - 1)) / 2),
   };
 }

@@ -1,10 +1,58 @@
+import sumBy from 'lodash/sumBy.js';
+import times from 'lodash/times.js';
 import { anneal } from './anneal.js';
 import { createBoard } from './board.js';
 import { planRota } from './rota.js';
 
+// The budget is in steps, never in time, so that every device finds the same schedule. One step is
+// the work of weighing one player for one seat.
+const CLUB_SIZE = 24;
+/** With overtime, about 200 ms of interpreted work for a club, rising to 1 s for 48 players. */
+const CLUB_STEPS = 1.8e6;
+const STEPS_PER_EXTRA_PLAYER = 0.3e6;
+
+// A long schedule comes out fairer when it is settled a few rounds at a time, with a look at the
+// rounds after them. The last rounds have the least choice of partners, and are settled together.
+const ROUNDS_AT_A_TIME = 6;
+const ROUNDS_AHEAD = 4;
+const LAST_ROUNDS = 8;
+
+function overlappingWindows(first, end) {
+  const lead = Math.max(0, end - first - LAST_ROUNDS);
+  const count = Math.ceil(lead / ROUNDS_AT_A_TIME);
+  const startOf = index => first + Math.round((index * lead) / count);
+  const leading = times(count, at => ({ from: startOf(at), to: startOf(at + 1) + ROUNDS_AHEAD }));
+  return first < end ? [...leading, { from: first + lead, to: end }] : [];
+}
+
+/** The runs of rounds to search in turn. A draft that is still fair gives way only to a better whole. */
+function* planWindows(evening) {
+  const { attendance, history, draft } = evening;
+  const draftEnd = history.length + draft.length;
+  const rota = yield* planRota({ ...evening, attendance: attendance.slice(0, draftEnd) });
+  const whole = { from: history.length, to: attendance.length };
+  return rota[draft.length - 1]?.drafted
+    ? [...overlappingWindows(draftEnd, whole.to), whole]
+    : overlappingWindows(whole.from, whole.to);
+}
+
+function* searchWindow(evening, lineUps, { from, to }, budget) {
+  const part = {
+    ...evening,
+    attendance: evening.attendance.slice(0, to),
+    history: lineUps.slice(0, from),
+    draft: lineUps.slice(from),
+  };
+  const rota = yield* planRota(part);
+  const board = yield* createBoard(part, rota);
+  const { seats, spent } = yield* anneal(board, rota, part, budget);
+  const { starts } = board;
+  return { lineUps: times(to, round => seats.slice(starts[round], starts[round + 1])), spent };
+}
+
 /**
- * Plans the rounds of an evening that follow its history. Returns their `lineUps`, and `isPerfect`
- * when counting shows that none could be fairer.
+ * Plans the rounds of an evening that follow its history. Returns their `lineUps`, and the steps
+ * `spent` on them.
  *
  * Players are numbers from 0. A line-up lists a round's players in seat order: four to a match, two
  * to a side, and under a position split the back first. An evening has:
@@ -15,11 +63,17 @@ import { planRota } from './rota.js';
  * - `courts`, `random`, and optionally `effort`, which multiplies the length of the search.
  */
 export function* searchLineUps(evening) {
-  const rota = yield* planRota(evening);
-  const board = yield* createBoard(evening, rota);
-  yield;
-  const { seats, isPerfect } = yield* anneal(board, rota, evening);
-  const starts = board.starts.slice(board.firstRound);
-  const lineUps = rota.map((_, round) => seats.slice(starts[round], starts[round + 1]));
-  return { lineUps, isPerfect };
+  const { positions, history, draft } = evening;
+  const budget = CLUB_STEPS + STEPS_PER_EXTRA_PLAYER * Math.max(0, positions.length - CLUB_SIZE);
+  const windows = yield* planWindows(evening);
+  const lengthOf = ({ from, to }) => to - from;
+  let lineUps = [...history, ...draft];
+  let spent = 0;
+  while (windows.length > 0) {
+    const share = lengthOf(windows[0]) / sumBy(windows, lengthOf);
+    const result = yield* searchWindow(evening, lineUps, windows.shift(), share * (budget - spent));
+    lineUps = result.lineUps;
+    spent += result.spent;
+  }
+  return { lineUps: lineUps.slice(history.length), spent };
 }
