@@ -10,19 +10,20 @@ export const winRateOf = ({ wins, losses }) => (wins + losses ? wins / (wins + l
 
 /**
  * Orders rows by `keys`, highest first, and adds `rank` (1, 1, 1, 4) and `tieBreak`: the later key
- * that put a row ahead of the next one when the first key did not.
+ * that put a row's rank ahead of the next when the first key did not.
  */
 export const rankRows = (rows, keys) => {
   const readers = keys.map(key => row => row[key] ?? 0);
   const sorted = orderBy(rows, readers, Array(keys.length).fill('desc'));
-  let rank = 1;
-  return sorted.map((row, index) => {
+  const ranked = [];
+  sorted.forEach((row, index) => {
     const next = sorted[index + 1];
     const parting = next ? readers.findIndex(read => read(row) !== read(next)) : 0;
-    const ranked = { ...row, rank, tieBreak: parting > 0 ? keys[parting] : null };
-    if (parting >= 0) rank = index + 2;
-    return ranked;
+    if (parting < 0) return;
+    const place = { rank: ranked.length + 1, tieBreak: parting > 0 ? keys[parting] : null };
+    ranked.push(...sorted.slice(ranked.length, index + 1).map(level => ({ ...level, ...place })));
   });
+  return ranked;
 };
 
 const tallyResults = session => {

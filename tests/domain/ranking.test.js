@@ -60,6 +60,15 @@ test('head-to-head parts those who are level on all else', () => {
   ]);
 });
 
+test('all who share a rank are told what put them ahead of the next', () => {
+  const rows = rankPairs('ABCD', ['A 11-5 D', 'B 11-5 D', 'C 11-9 D']);
+  expect(standings(rows).slice(0, 3)).toEqual([
+    ['A', 1, 'pointDiff'],
+    ['B', 1, 'pointDiff'],
+    ['C', 3, null],
+  ]);
+});
+
 test('a pair yet to play has no win rate, and is above one that has only lost', () => {
   expect(rankPairs('ABC', ['A 21-15 B'])).toMatchObject([
     { entityId: 'A', wins: 1, losses: 0, winRate: 1, pointDiff: 6, rank: 1 },
