@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { color, radius, size, space, textScale, type } from '../theme/theme';
 
-const Input = ({ label, invalid, style, ...props }) => {
+const Input = ({ label, invalid, selectTextOnFocus, style, ...props }) => {
   const [focused, setFocused] = useState(false);
   return (
     <TextInput
@@ -12,6 +12,8 @@ const Input = ({ label, invalid, style, ...props }) => {
       maxFontSizeMultiplier={textScale.bar}
       placeholderTextColor={color.muted}
       selectionColor={color.accentDeep}
+      // Selection comes a moment after focus, and would take the first key typed in a blank field.
+      selectTextOnFocus={selectTextOnFocus && props.value !== ''}
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}
       style={[styles.input, focused && styles.focused, invalid && styles.invalid, style]}

@@ -79,6 +79,13 @@ test('a result is one tap, two numbers and Save, and a double tap saves once', a
   await expect(phone.match(1, 1)).toHaveAccessibleName(/21–15/);
 });
 
+test('both scores and Save fit above the keyboard of a small phone', async ({ phone }) => {
+  await phone.match(1, 1).click();
+  await phone.page.setViewportSize({ width: 320, height: 290 });
+  const controls = [...(await phone.field(/^Score for/).all()), phone.button('Save')];
+  for (const control of controls) await expect(control).toBeInViewport({ ratio: 1 });
+});
+
 test('a cleared result leaves no trace', async ({ phone }) => {
   const untouched = await phone.ranking();
   await phone.tab('Schedule');

@@ -47,7 +47,7 @@ const OverlayHost = ({ children }) => {
       >
         <KeyboardAvoidingView
           behavior="padding"
-          style={[styles.dock, { paddingTop: top + space.xl }, !sheetOpen && styles.untouchable]}
+          style={[styles.dock, { paddingTop: top + space.sm }, !sheetOpen && styles.untouchable]}
           {...coveredBy(!sheetOpen || dialog)}
         >
           <View key={sheetKey} style={styles.slot}>

@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { color, radius, size, space, textScale } from '../../theme/theme';
+import { color, layout, radius, size, space, textScale } from '../../theme/theme';
 import Txt from '../Txt';
 import { showToast } from './overlays';
 
@@ -11,23 +11,26 @@ const TOAST_MS = 3000;
 const Toast = ({ text }) => {
   const { top } = useSafeAreaInsets();
   return (
-    <Snackbar
-      visible
-      duration={TOAST_MS}
-      onDismiss={() => showToast(null)}
-      wrapperStyle={[styles.dock, { top }]}
-      style={styles.toast}
-      contentStyle={styles.content}
-    >
-      <Txt kind="label" centered numberOfLines={2} maxFontSizeMultiplier={textScale.bar}>
-        {text}
-      </Txt>
-    </Snackbar>
+    <View style={[styles.dock, { marginTop: top }]}>
+      <Snackbar
+        visible
+        duration={TOAST_MS}
+        onDismiss={() => showToast(null)}
+        wrapperStyle={styles.wrapper}
+        style={styles.toast}
+        contentStyle={styles.content}
+      >
+        <Txt kind="label" centered numberOfLines={2} maxFontSizeMultiplier={textScale.bar}>
+          {text}
+        </Txt>
+      </Snackbar>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  dock: { alignSelf: 'center', maxWidth: size.content, paddingHorizontal: size.touch },
+  dock: { ...layout.column, height: size.button, pointerEvents: 'none' },
+  wrapper: { paddingBottom: 0, paddingHorizontal: size.touch },
   toast: {
     margin: 0,
     borderWidth: 1,
