@@ -7,13 +7,14 @@ import { describeFairness } from '../../../domain';
 import { layout } from '../../../theme/theme';
 import { counted, countedMatches } from '../../../utils/format';
 
-const meetingsLine = ({ repeatedPartners, mostOpposed }) => {
-  const partners = repeatedPartners
-    ? counted(repeatedPartners, 'repeated partnership')
-    : 'No partner repeats';
-  const most = { 1: 'once', 2: 'twice' }[mostOpposed] ?? `${mostOpposed} times`;
-  return `${partners}; opponents meet at most ${most}`;
+const partnersLine = ({ repeatedPartners, unavoidableRepeats }) => {
+  if (!repeatedPartners) return 'No partner repeats';
+  const least = repeatedPartners === unavoidableRepeats ? ', the fewest possible' : '';
+  return counted(repeatedPartners, 'repeated partnership') + least;
 };
+
+const opponentsLine = ({ mostOpposed }) =>
+  `Opponents meet at most ${{ 1: 'once', 2: 'twice' }[mostOpposed] ?? `${mostOpposed} times`}`;
 
 /** Sentences by icon. */
 const linesFor = session => {
@@ -23,7 +24,8 @@ const linesFor = session => {
   const fewer = fewestMatches < mostMatches ? `${fewestMatches} or ` : '';
   return {
     'scale-balance': `${fixed ? 'Each pair' : 'Everyone'} plays ${fewer}${countedMatches(mostMatches)}`,
-    'account-switch': fixed ? 'Every two pairs meet once' : meetingsLine(fairness),
+    'account-switch': fixed ? 'Every two pairs meet once' : partnersLine(fairness),
+    ...(!fixed && { 'sword-cross': opponentsLine(fairness) }),
     'timer-sand': longestWait
       ? `The longest wait is ${counted(longestWait, 'round')}`
       : 'Nobody sits out',
