@@ -1,4 +1,4 @@
-import { AppRegistry } from 'react-native';
+import { AppRegistry, InteractionManager } from 'react-native';
 import App from '../App';
 import { name } from '../app.json';
 import { launch } from '../src/launch';
@@ -6,6 +6,7 @@ import { openDeviceStorage } from '../src/store/deviceStorage';
 import './page.css';
 import { deviceValues, sampleSeason } from './sampleSeason.mjs';
 
+const FRAME_MS = 16;
 const SAMPLE_DATABASE = 'doubles-bracket-sample';
 
 const run = options =>
@@ -23,6 +24,8 @@ const runSample = async () => {
   run({ sample: SAMPLE_DATABASE });
 };
 
+// Without a deadline, lists draw their next rows in idle callbacks, which a browser may withhold.
+InteractionManager.setDeadline(FRAME_MS);
 // A browser fetches a font on its first use, by when it may be offline.
 Promise.allSettled([...document.fonts].map(font => font.load()));
 

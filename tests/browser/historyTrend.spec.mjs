@@ -106,3 +106,10 @@ test('500 points can be slid through, stepped through and narrowed, offline', as
   expect(await dotsOf(phone)).toHaveLength(40);
   await expect(phone.button(/^Open Club night 500,/)).toBeVisible();
 });
+
+test('all 40 sessions are listed, even in a browser that is never idle', async ({ phone }) => {
+  await phone.page.addInitScript(() => (window.requestIdleCallback = () => 1));
+  await loadSeason(phone, sampleSeason());
+  await openTrend(phone, 'Aoi');
+  expect(await phone.rows(/^(Club night|Pairs cup) \d+,/)).toHaveLength(40);
+});

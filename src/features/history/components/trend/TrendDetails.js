@@ -57,6 +57,7 @@ const TrendDetails = ({ playerId, trend }) => {
       renderItem={view === 'sessions' ? renderSession : renderRival}
       // The header alone fills the first screen.
       initialNumToRender={1}
+      windowSize={5}
       ListHeaderComponent={
         <>
           <Verdict trend={trend} />
