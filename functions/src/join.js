@@ -1,5 +1,6 @@
 import { refuse } from '../../src/domain/operations/index.js';
 import { db, put, readAll } from './database.js';
+import { inTurn } from './inTurn.js';
 import { withAllResults, writeCheckpoint } from './sessionDocuments.js';
 
 const MOST_MEMBERS = 200;
@@ -11,7 +12,7 @@ export const join = async (uid, code) => {
   const found = docs.map(doc => doc.ref);
   const guessesRef = db.collection('guesses').doc(uid);
 
-  return db.runTransaction(async transaction => {
+  const admit = async transaction => {
     const [guesses, checkpoint] = await readAll(transaction, [guessesRef, ...found]);
     const now = Date.now();
     const wrongAt = guesses?.wrongAt.filter(time => time > now - WRONG_GUESSES.withinMs) ?? [];
@@ -27,5 +28,7 @@ export const join = async (uid, code) => {
     if (session.memberUids.length >= MOST_MEMBERS) return refuse('full');
     const memberUids = [...session.memberUids, uid];
     return { session: writeCheckpoint(transaction, ref, session, { ...session, memberUids }) };
-  });
+  };
+  // A whole hall joins at once, and transactions that collide wait seconds before they try again.
+  return inTurn(code, () => db.runTransaction(admit));
 };

@@ -34,6 +34,16 @@ test('of two scores for one match, the stale one asks, and wins if its writer in
   expect(second.notices()).toEqual([]);
 });
 
+test('entering the result anew answers its notice', async () => {
+  const [, writer] = await apart(
+    member => member.score(0, 21, 18),
+    organizer => organizer.score(0, 21, 15),
+  );
+  writer.score(0, 21, 19);
+  await writer.synced();
+  expect([writer.result(0), writer.notices()]).toEqual(['21-19', []]);
+});
+
 test('of scores sent at the same moment, one stands and the other writers are told', async () => {
   const club = await newClub(2);
   club.forEach((device, index) => device.score(0, 21, index));
