@@ -7,9 +7,10 @@ import { describeFairness } from '../../../domain';
 import { layout } from '../../../theme/theme';
 import { counted, countedMatches } from '../../../utils/format';
 
-const partnersLine = ({ repeatedPartners, unavoidableRepeats }) => {
+const partnersLine = ({ repeatedPartners, unavoidableRepeats }, { positionSplit }) => {
   if (!repeatedPartners) return 'No partner repeats';
-  const least = repeatedPartners === unavoidableRepeats ? ', the fewest possible' : '';
+  const bound = positionSplit ? 'in these positions' : 'possible';
+  const least = repeatedPartners === unavoidableRepeats ? `, the fewest ${bound}` : '';
   return counted(repeatedPartners, 'repeated partnership') + least;
 };
 
@@ -24,7 +25,7 @@ const linesFor = session => {
   const fewer = fewestMatches < mostMatches ? `${fewestMatches} or ` : '';
   return {
     'scale-balance': `${fixed ? 'Each pair' : 'Everyone'} plays ${fewer}${countedMatches(mostMatches)}`,
-    'account-switch': fixed ? 'Every two pairs meet once' : partnersLine(fairness),
+    'account-switch': fixed ? 'Every two pairs meet once' : partnersLine(fairness, session),
     ...(!fixed && { 'sword-cross': opponentsLine(fairness) }),
     'timer-sand': longestWait
       ? `The longest wait is ${counted(longestWait, 'round')}`
