@@ -14,7 +14,7 @@ const BADGES = {
   next: { text: 'Next', tone: 'muted' },
 };
 
-const Side = ({ names, score, won, kind, withRoles }) => (
+const Side = ({ names, score, won, kind, withRoles, first }) => (
   <View style={layout.row}>
     <Txt kind={kind} tone={score === null || won ? 'text' : 'muted'} style={layout.fill}>
       {withRoles && names.length === 2
@@ -24,6 +24,7 @@ const Side = ({ names, score, won, kind, withRoles }) => (
           ])
         : formatSide(names)}
     </Txt>
+    {score === null && first && <Txt tone="muted">vs</Txt>}
     {score !== null && (
       <Txt kind="heading" tone={won ? 'accent' : 'muted'}>
         {score}
@@ -64,7 +65,7 @@ const MatchCard = ({ match, namesOf, turn, note, mine, withRoles, onPress }) => 
         {mine && <Badge text="You" />}
         {badge && <Badge {...badge} />}
       </View>
-      <Side names={namesA} score={scoreA} won={scoreA > scoreB} {...look} />
+      <Side first names={namesA} score={scoreA} won={scoreA > scoreB} {...look} />
       <View style={styles.net} />
       <Side names={namesB} score={scoreB} won={scoreB > scoreA} {...look} />
       {Boolean(note) && <Txt tone="warn">{note}</Txt>}
