@@ -10,7 +10,10 @@ jest.mock('@react-native-clipboard/clipboard', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock('@react-native-documents/picker', () => ({
+  pick: jest.fn(),
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED', IN_PROGRESS: 'ASYNC_OP_IN_PROGRESS' },
+}));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
