@@ -8,12 +8,12 @@ import { format, resolveConfig } from 'prettier';
 import { ALL_SIZES } from '../../bench/schedule/sizes.mjs';
 import { sizeKey } from '../../src/domain/schedule/rotating/book.js';
 import { findCandidates } from './candidates.mjs';
-import { BROKEN_PROMISE } from './regret.mjs';
+import { BEHIND_GREEDY, BROKEN_PROMISE } from './regret.mjs';
 import { selectDesigns } from './select.mjs';
 
 const WORKERS = 2;
 /** The last design taken may pass this by 1 KB, and the file stays under 100 KB. */
-const BOOK_BYTES = 97000;
+const BOOK_BYTES = 98500;
 const BOOK = fileURLToPath(
   new URL('../../src/domain/schedule/rotating/designs.js', import.meta.url),
 );
@@ -34,12 +34,18 @@ async function searchAllSizes() {
   return found;
 }
 
+const requestsWith = (least, pages) =>
+  pages
+    .flatMap(({ size, regrets }) =>
+      regrets.flatMap((regret, last) => (regret >= least ? `${sizeKey(size)} x${last + 1}` : [])),
+    )
+    .join(', ');
+
 async function writeBook() {
   const pages = selectDesigns(await searchAllSizes(), BOOK_BYTES);
-  const broken = pages.filter(page => page.regrets.some(regret => regret >= BROKEN_PROMISE));
-  if (broken.length > 0) {
-    throw new Error(`No design keeps the promises for ${broken.map(page => sizeKey(page.size))}`);
-  }
+  const broken = requestsWith(BROKEN_PROMISE, pages);
+  if (broken) throw new Error(`No design keeps the promises for: ${broken}`);
+  console.log(`Behind most runs of greedy: ${requestsWith(BEHIND_GREEDY, pages) || 'none'}`);
   const entries = pages.filter(page => page.entry).map(page => [sizeKey(page.size), page.entry]);
   const source = `// Written by \`npm run book\`, in the format that book.js describes. Do not edit.
     export const DESIGNS = ${JSON.stringify(Object.fromEntries(entries))};`;

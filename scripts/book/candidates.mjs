@@ -1,14 +1,7 @@
 // Finds the designs of one size that may be worth a place in the book.
-import minBy from 'lodash/minBy.js';
 import range from 'lodash/range.js';
-import times from 'lodash/times.js';
 import { LIMITS } from '../../src/domain/limits.js';
-import {
-  createRandom,
-  defaultRounds,
-  runSteps,
-  shuffled,
-} from '../../src/domain/schedule/index.js';
+import { createRandom, defaultRounds, runSteps } from '../../src/domain/schedule/index.js';
 import { searchDesign, sizeKey } from '../../src/domain/schedule/rotating/book.js';
 import { OPENING_ROUNDS } from '../../src/domain/schedule/rotating/scopes.js';
 import {
@@ -19,119 +12,87 @@ import {
   demandFor,
   isRequired,
 } from './regret.mjs';
-import { ringDesign } from './ring.mjs';
+import { ringDesigns } from './ring.mjs';
+import { bestFor, reordered, replayed } from './variations.mjs';
 
-const MOST_ROUNDS = LIMITS.rounds.max;
+const ROUND_COUNTS = range(LIMITS.rounds.min, LIMITS.rounds.max + 1);
 
 /** With more players to a court than this, annealing does as well as a ring. */
-const RING_PLAYERS_PER_COURT = 7;
-const RINGS_PER_DEMAND = 5;
-const MOST_RINGS = 60;
-const REORDERINGS = 500;
-const RECASTINGS = 100;
+const RING_PLAYERS_PER_COURT = 6;
+const RINGS_PER_DEMAND = 40;
+const RING_PATIENCE_PER_DEMAND = 1e7;
+const HIGHEST_RING_DEMAND = 10;
 
-/** A try searches afresh, then goes over that result as a whole with a multiple of the effort. */
-const FRESH_EFFORT = 2;
-const POLISH_EFFORT = 8;
-const TRIES_PER_DEMAND = 0.8;
-const TRIES_BEHIND_GREEDY = 4;
-const TRIES_FOR_A_PROMISE = 200;
+/** A try is the device's own search with another seed, and this many times the steps. */
+const EFFORT = 4;
+const TRIES_PER_DEMAND = 4;
+const TRIES_BEHIND_GREEDY = 40;
+const TRIES_FOR_A_PROMISE = 400;
 
-const bestFor = (designs, rounds) => minBy(designs, ({ regrets }) => regrets[rounds - 1]);
+const hasRolesFixed = ({ players, split }) => !split || players % 2 === 0;
 
-/** Swaps rounds at random, and keeps each swap that is no worse for a schedule of `rounds`. */
-function reordered(lineUps, rounds, judge, random) {
-  const pick = () => Math.floor(random() * lineUps.length);
-  return range(REORDERINGS).reduce(
-    best => {
-      const [one, other] = [pick(), pick()];
-      const order = best.order.with(one, best.order[other]).with(other, best.order[one]);
-      return bestFor([{ ...judge(order), order }, best], rounds);
-    },
-    { ...judge(lineUps), order: lineUps },
-  );
+function search(rounds, history, { size, judge, random }) {
+  const { lineUps } = runSteps(searchDesign(size, rounds, { history, random, effort: EFFORT }));
+  return judge([...history, ...lineUps]);
 }
 
-function* findRings(size, judge, random) {
-  const { players, courts, split } = size;
-  if (players > RING_PLAYERS_PER_COURT * courts || (split && players % 2 === 1)) return;
-  const wanted = Math.min(MOST_RINGS, RINGS_PER_DEMAND * demandFor(size, defaultRounds(players)));
-  const rings = [];
-  while (rings.length < wanted) {
-    const ring = ringDesign(size, random);
-    if (!ring) break;
-    rings.push(ring);
-  }
-  for (const aim of rings.length > 0 ? [OPENING_ROUNDS, defaultRounds(players)] : []) {
+/** The best ring for a usual evening and for the default rounds, each also carried on by search. */
+function designsFromRings(job) {
+  const { size, judge, random } = job;
+  const { players, courts } = size;
+  if (players > RING_PLAYERS_PER_COURT * courts || !hasRolesFixed(size)) return [];
+  const demand = Math.min(HIGHEST_RING_DEMAND, demandFor(size, defaultRounds(players)));
+  const limits = { count: demand * RINGS_PER_DEMAND, patience: demand * RING_PATIENCE_PER_DEMAND };
+  const rings = ringDesigns(size, random, limits);
+  if (rings.length === 0) return [];
+  // When several rest at a time, their turns fix the order of the rounds.
+  const isOrderFree = players - 4 * courts <= 1;
+  return [OPENING_ROUNDS, defaultRounds(players)].flatMap(aim => {
     const rounds = Math.min(aim, rings[0].length);
-    yield bestFor(
-      rings.map(ring => reordered(ring, rounds, judge, random)),
-      rounds,
-    );
-  }
+    const judged = rings.map(ring => (isOrderFree ? reordered(ring, rounds, job) : judge(ring)));
+    const best = bestFor(judged, rounds);
+    const longer = ROUND_COUNTS.slice(best.lineUps.length);
+    return [best, ...longer.map(total => search(total, best.lineUps, job))];
+  });
 }
 
-/** The same rounds again and again, each time played by whichever cast follows on best. */
-function replayed({ players, split }, opening, judge, random) {
-  const recast = () => {
-    const cast = shuffled(range(split ? Math.floor(players / 2) : players), random);
-    const understudy = player =>
-      split ? 2 * (cast[player >> 1] ?? player >> 1) + (player & 1) : cast[player];
-    return opening.lineUps.map(lineUp => lineUp.map(understudy));
-  };
-  let design = opening;
-  while (design.lineUps.length < MOST_ROUNDS) {
-    const { lineUps } = design;
-    const options = times(RECASTINGS, () => judge([...lineUps, ...recast()]));
-    design = bestFor(options, options[0].lineUps.length);
-  }
-  return design;
+function designsFromReplay(designs, job) {
+  const { players, courts, split } = job.size;
+  const lap = (players * (split ? players / 2 : players - 1)) / (4 * courts);
+  return hasRolesFixed(job.size) && ROUND_COUNTS.includes(lap)
+    ? [replayed(bestFor(designs, lap).lineUps.slice(0, lap), job)]
+    : [];
+}
+
+function triesDue(regret, demand) {
+  if (regret >= BROKEN_PROMISE) return TRIES_FOR_A_PROMISE;
+  if (regret >= BEHIND_GREEDY) return TRIES_BEHIND_GREEDY;
+  return regret > 0 ? Math.floor(demand) * TRIES_PER_DEMAND : 0;
 }
 
 /** The `designs` on offer, and the `regrets` of leaving each number of rounds to the device. */
 export function findCandidates(size) {
-  const judge = createJudge(size);
-  const random = createRandom(sizeKey(size));
-  const search = (rounds, options) => {
-    const { lineUps } = runSteps(searchDesign(size, rounds, { random, ...options }));
-    return judge([...(options.history ?? []), ...lineUps]);
-  };
+  const job = { size, judge: createJudge(size), random: createRandom(sizeKey(size)) };
+  const onDevice = ROUND_COUNTS.map(rounds => {
+    const { lineUps, spent } = runSteps(searchDesign(size, rounds));
+    return { rounds, design: job.judge(lineUps), delay: spent / STEPS_PER_FLAW };
+  });
 
-  const onDevice = times(MOST_ROUNDS, last => runSteps(searchDesign(size, last + 1)));
-  const designs = onDevice.map(({ lineUps }) => judge(lineUps));
-  const regrets = onDevice.map(({ spent }, last) =>
-    isRequired(size, last + 1)
-      ? BROKEN_PROMISE
-      : designs[last].regrets[last] + spent / STEPS_PER_FLAW,
-  );
-
-  for (const ring of findRings(size, judge, random)) {
-    const history = ring.lineUps;
-    const longer = range(history.length + 1, MOST_ROUNDS + 1, 1);
-    designs.push(judge(history), ...longer.map(rounds => search(rounds, { history })));
-  }
-
-  for (const rounds of range(MOST_ROUNDS, 0)) {
-    const triesDue = () => {
-      const regret = bestFor(designs, rounds).regrets[rounds - 1];
-      if (regret >= BROKEN_PROMISE) return TRIES_FOR_A_PROMISE;
-      // A search that stopped early had reached the floor.
-      const isOpen =
-        regret > 0 && (isRequired(size, rounds) || onDevice[rounds - 1].spent > STEPS_PER_FLAW / 2);
-      const forDemand = isOpen ? Math.floor(TRIES_PER_DEMAND * demandFor(size, rounds)) : 0;
-      return forDemand + (regret >= BEHIND_GREEDY ? TRIES_BEHIND_GREEDY : 0);
-    };
-    for (let tries = 0; tries < triesDue(); tries++) {
-      const fresh = search(rounds, { effort: FRESH_EFFORT });
-      designs.push(fresh, search(rounds, { draft: fresh.lineUps, effort: POLISH_EFFORT }));
+  const designs = [...onDevice.map(({ design }) => design), ...designsFromRings(job)];
+  for (const { rounds, delay } of [...onDevice].reverse()) {
+    // A search that ended at once had reached the floor.
+    const demand = delay < 1 ? 0 : demandFor(size, rounds);
+    const regret = () => bestFor(designs, rounds).regrets[rounds - 1];
+    for (let tries = 0; tries < triesDue(regret(), demand); tries++) {
+      designs.push(search(rounds, [], job));
     }
   }
+  designs.push(...designsFromReplay(designs, job));
 
-  const lap =
-    (size.split ? (size.players * size.players) / 2 : size.players * (size.players - 1)) /
-    (4 * size.courts);
-  if (Number.isInteger(lap) && lap < MOST_ROUNDS) {
-    designs.push(replayed(size, judge(bestFor(designs, lap).lineUps.slice(0, lap)), judge, random));
-  }
+  const regrets = onDevice.map(({ rounds, design, delay }) =>
+    isRequired(size, rounds)
+      ? BROKEN_PROMISE
+      : design.regrets[rounds - 1] + demandFor(size, rounds) * delay,
+  );
   return { size, designs, regrets };
 }

@@ -8,13 +8,13 @@ import { isClubSize } from '../../bench/schedule/sizes.mjs';
 import { LIMITS } from '../../src/domain/limits.js';
 import { defaultRounds } from '../../src/domain/schedule/index.js';
 
-const FLAWS = { partners: 20, partnersTwiceRunning: 4, opponents: 2, openingOpponents: 1 };
-/** For each of `GREEDY_RUNS` runs of the baseline that is fairer. */
-export const BEHIND_GREEDY = 1e3;
-const GREEDY_RUNS = 3;
-export const BROKEN_PROMISE = 1e7;
-/** The search steps that count as much as one flaw. */
-export const STEPS_PER_FLAW = 1e6;
+const FLAWS = { partners: 40, partnersTwiceRunning: 6, opponents: 4, openingOpponents: 1 };
+/** The search steps whose wait counts as much as the smallest flaw. */
+export const STEPS_PER_FLAW = 5e5;
+/** For a schedule that most runs of the baseline beat. */
+export const BEHIND_GREEDY = 1e5;
+const GREEDY_RUNS = 7;
+export const BROKEN_PROMISE = 1e9;
 
 const USUAL_ROUNDS = { min: 5, max: 12 };
 const PLAYERS_PER_CROWDED_COURT = 8;
@@ -43,13 +43,15 @@ export function createJudge(size) {
     return measureEachRound(size, lineUpsOf(schedule));
   });
   const demands = times(LIMITS.rounds.max, last => demandFor(size, last + 1));
+  // A rival that lets some play two matches more than others has an easier task, and does not count.
+  const rivalsAhead = (figures, last) =>
+    rivals.filter(rival => rival[last].spread <= 1 && isFairer(rival[last], figures)).length;
   const regretOf = (figures, last) =>
     (keepsPromises(size, figures) ? 0 : BROKEN_PROMISE) +
-    BEHIND_GREEDY *
-      rivals.filter(rival => rival[last].spread <= 1 && isFairer(rival[last], figures)).length +
+    (rivalsAhead(figures, last) > GREEDY_RUNS / 2 ? BEHIND_GREEDY : 0) +
     demands[last] * sumBy(Object.keys(FLAWS), flaw => FLAWS[flaw] * figures[flaw]);
-  return all => {
-    const lineUps = all.slice(0, LIMITS.rounds.max);
-    return { lineUps, regrets: measureEachRound(size, lineUps).map(regretOf) };
-  };
+  return lineUps => ({
+    lineUps,
+    regrets: measureEachRound(size, lineUps.slice(0, LIMITS.rounds.max)).map(regretOf),
+  });
 }

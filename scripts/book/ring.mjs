@@ -2,11 +2,9 @@
 // all the others: seat the players on a ring and turn it. Couples that turn into each other form an
 // orbit, and the design is even if its base rounds use every orbit evenly.
 import range from 'lodash/range.js';
+import sortBy from 'lodash/sortBy.js';
 import times from 'lodash/times.js';
 import { shuffled } from '../../src/domain/schedule/index.js';
-
-/** Pairings tried before a size is given up. */
-const PATIENCE = 4e6;
 
 /**
  * The ring turns by `step` places, which is 2 if roles must be kept or its length would be even.
@@ -49,7 +47,7 @@ function createOrbits(players, { step, length, turn }, baseMeetings, mayMeet) {
 }
 
 /** Backtracks to join groups of the same base round in twos: players to sides, sides to matches. */
-function pairUp([first, ...rest], record, patience) {
+function pairUp([first, ...rest], record, tries) {
   if (!first) return [];
   const recordAll = (group, sign) => {
     let isEven = true;
@@ -59,47 +57,48 @@ function pairUp([first, ...rest], record, patience) {
     return isEven;
   };
   for (const group of rest) {
-    if (group.base !== first.base || patience.left-- <= 0) break;
+    if (group.base !== first.base || tries.left-- <= 0) break;
     const others = () => rest.filter(one => one !== group);
-    const joined = recordAll(group, 1) && pairUp(others(), record, patience);
+    const joined = recordAll(group, 1) && pairUp(others(), record, tries);
     recordAll(group, -1);
     if (joined) return [{ ...first, players: [...first.players, ...group.players] }, ...joined];
   }
   return null;
 }
 
-function findBaseMatches({ players, courts, split }, ring, random) {
+function turnFully(matches, { resting, step, length, turn, baseCount }) {
+  // Those resting are neighbours, so turning by their number passes the rests around in order.
+  const stride = step / baseCount;
+  const offsets = new Set();
+  for (let at = 0; offsets.size < length / stride; at = (at + resting) % length) {
+    if (offsets.has(at)) at += stride;
+    offsets.add(at);
+  }
+  return [...offsets].map(offset =>
+    matches
+      .filter(({ base }) => base === offset % step)
+      .flatMap(({ base, players }) => players.map(player => turn(player, offset - base))),
+  );
+}
+
+/** Up to `count` designs, each one full turn of the ring, found within `patience` pairings. */
+export function ringDesigns(size, random, { count, patience }) {
+  const { players, courts, split } = size;
+  const ring = describeRing(size);
   const { resting, baseCount } = ring;
   const mayPartner = (one, other) => !split || one % 2 !== other % 2;
   const partners = createOrbits(players, ring, 2 * courts * baseCount, mayPartner);
   const opponents = createOrbits(players, ring, 4 * courts * baseCount, () => true);
   const singles = base =>
     range(resting, players).map(place => ({ base, players: [(place + base) % players] }));
-  const patience = { left: PATIENCE };
-  while (patience.left > 0) {
+  const backFirst = side => ({ ...side, players: sortBy(side.players, player => player % 2) });
+  const tries = { left: patience };
+  const designs = [];
+  while (tries.left > 0 && designs.length < count) {
     const everyone = range(baseCount).flatMap(base => shuffled(singles(base), random));
-    const sides = pairUp(everyone, partners, patience);
-    const matches = sides && pairUp(sides, opponents, patience);
-    if (matches) return matches;
+    const sides = pairUp(everyone, partners, tries);
+    const matches = sides && pairUp(sides.map(backFirst), opponents, tries);
+    if (matches) designs.push(turnFully(matches, ring));
   }
-  return null;
-}
-
-/** The line-ups of one full turn of the ring, or null if no base rounds were found. */
-export function ringDesign(size, random) {
-  const ring = describeRing(size);
-  const matches = findBaseMatches(size, ring, random);
-  if (!matches) return null;
-  // Those resting are neighbours, so turning by their number passes the rests around in order.
-  const stride = ring.step / ring.baseCount;
-  const offsets = new Set();
-  for (let at = 0; offsets.size < ring.length / stride; at = (at + ring.resting) % ring.length) {
-    if (offsets.has(at)) at += stride;
-    offsets.add(at);
-  }
-  return [...offsets].map(offset =>
-    matches
-      .filter(({ base }) => base === offset % ring.step)
-      .flatMap(({ base, players }) => players.map(player => ring.turn(player, offset - base))),
-  );
+  return designs;
 }

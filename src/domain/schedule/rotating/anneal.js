@@ -14,8 +14,6 @@ const MENDING_STAGE = 140;
 const FIRST_PARTNER_WEIGHT = 1.5;
 const MENDING_PARTNER_WEIGHT = 4;
 const MENDING_ODDS = 0.85;
-/** The share of the budget that may be added to hold that stage until they have gone. */
-const OVERTIME = 0.5;
 
 /** Only + - * and / are used, which give the same bits in every engine. */
 function rulesAt(stage) {
@@ -30,24 +28,28 @@ function rulesAt(stage) {
 }
 
 /**
- * Simulated annealing for about `budget` steps. Returns the best `seats` found, whether that
- * `isPerfect`, in which case it stops at once, and the steps `spent`.
+ * Simulated annealing. Returns the best seats found, at once if they cannot be bettered. It draws up
+ * to `share` of `budget.steps`, and holds the mending stage for as long as `budget.overtime` lasts.
  */
-export function* anneal(board, rota, evening, budget) {
+export function* anneal(board, rota, evening, { budget, share }) {
   const { seats, firstSeat, cost, floor } = board;
   const { best, advance } = createWalk(board, rota, evening);
+  const steps = share * budget.steps;
   const choices = evening.positions.length * (seats.length - firstSeat);
-  const stepsPerPass = Math.min(budget, STEPS_PER_CHOICE * choices);
+  const stepsPerPass = Math.min(steps, STEPS_PER_CHOICE * choices);
   const stepsPerStage = stepsPerPass / STAGES_PER_PASS;
-  const stages = STAGES_PER_PASS * Math.min(MOST_PASSES, Math.floor(budget / stepsPerPass));
-  let overtime = OVERTIME * stages;
+  const stages = STAGES_PER_PASS * Math.min(MOST_PASSES, Math.floor(steps / stepsPerPass));
   let done = 0;
   while (done < stages && !best.isPerfect) {
     yield;
     const stage = done % STAGES_PER_PASS;
     advance(stepsPerStage * (evening.effort ?? 1), rulesAt(stage));
-    if (stage === MENDING_STAGE && cost.partners > floor.partners && overtime > 0) overtime--;
-    else done++;
+    if (stage === MENDING_STAGE && cost.partners > floor.partners && budget.overtime > 0) {
+      budget.overtime -= stepsPerStage;
+    } else {
+      budget.steps -= stepsPerStage;
+      done++;
+    }
   }
-  return { ...best, spent: done * stepsPerStage };
+  return best.seats;
 }

@@ -10,6 +10,8 @@ const CLUB_SIZE = 24;
 /** With overtime, about 200 ms of interpreted work for a club, rising to 1 s for 48 players. */
 const CLUB_STEPS = 1.8e6;
 const STEPS_PER_EXTRA_PLAYER = 0.3e6;
+/** The share that may be added while a partnership repeats that might not have to. */
+const OVERTIME = 0.5;
 
 // A long schedule comes out fairer when it is settled a few rounds at a time, with a look at the
 // rounds after them. The last rounds have the least choice of partners, and are settled together.
@@ -36,7 +38,7 @@ function* planWindows(evening) {
     : overlappingWindows(whole.from, whole.to);
 }
 
-function* searchWindow(evening, lineUps, { from, to }, budget) {
+function* searchWindow(evening, lineUps, { from, to }, funds) {
   const part = {
     ...evening,
     attendance: evening.attendance.slice(0, to),
@@ -45,9 +47,8 @@ function* searchWindow(evening, lineUps, { from, to }, budget) {
   };
   const rota = yield* planRota(part);
   const board = yield* createBoard(part, rota);
-  const { seats, spent } = yield* anneal(board, rota, part, budget);
-  const { starts } = board;
-  return { lineUps: times(to, round => seats.slice(starts[round], starts[round + 1])), spent };
+  const seats = yield* anneal(board, rota, part, funds);
+  return times(to, round => seats.slice(board.starts[round], board.starts[round + 1]));
 }
 
 /**
@@ -64,16 +65,14 @@ function* searchWindow(evening, lineUps, { from, to }, budget) {
  */
 export function* searchLineUps(evening) {
   const { positions, history, draft } = evening;
-  const budget = CLUB_STEPS + STEPS_PER_EXTRA_PLAYER * Math.max(0, positions.length - CLUB_SIZE);
+  const steps = CLUB_STEPS + STEPS_PER_EXTRA_PLAYER * Math.max(0, positions.length - CLUB_SIZE);
+  const budget = { steps, overtime: OVERTIME * steps };
   const windows = yield* planWindows(evening);
   const lengthOf = ({ from, to }) => to - from;
   let lineUps = [...history, ...draft];
-  let spent = 0;
   while (windows.length > 0) {
     const share = lengthOf(windows[0]) / sumBy(windows, lengthOf);
-    const result = yield* searchWindow(evening, lineUps, windows.shift(), share * (budget - spent));
-    lineUps = result.lineUps;
-    spent += result.spent;
+    lineUps = yield* searchWindow(evening, lineUps, windows.shift(), { budget, share });
   }
-  return { lineUps: lineUps.slice(history.length), spent };
+  return { lineUps: lineUps.slice(history.length), spent: steps - budget.steps };
 }
