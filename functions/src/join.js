@@ -1,6 +1,6 @@
 import { refuse } from '../../src/domain/operations/index.js';
 import { db, put, readAll } from './database.js';
-import { inTurn } from './inTurn.js';
+import { transactInTurn } from './inTurn.js';
 import { withAllResults, writeCheckpoint } from './sessionDocuments.js';
 
 const MOST_MEMBERS = 200;
@@ -29,6 +29,5 @@ export const join = async (uid, code) => {
     const memberUids = [...session.memberUids, uid];
     return { session: writeCheckpoint(transaction, ref, session, { ...session, memberUids }) };
   };
-  // A whole hall joins at once, and transactions that collide wait seconds before they try again.
-  return inTurn(code, () => db.runTransaction(admit));
+  return transactInTurn(found[0] ?? guessesRef, admit);
 };

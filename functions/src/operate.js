@@ -10,6 +10,7 @@ import {
 } from '../../src/domain/operations/index.js';
 import { reserveCode } from './codes.js';
 import { db, put, readAll } from './database.js';
+import { transactInTurn } from './inTurn.js';
 import {
   hasTombstone,
   sessionRef,
@@ -94,7 +95,7 @@ const transact = async (transaction, ref, uid, { ownerUid, sessionId, asOf, oper
  */
 export const operate = async (uid, request) => {
   const ref = sessionRef(request);
-  const reply = await db.runTransaction(transaction => transact(transaction, ref, uid, request));
+  const reply = await transactInTurn(ref, transaction => transact(transaction, ref, uid, request));
   const deleting = uid === request.ownerUid && request.operations.at(-1).type === 'delete';
   // Also on a repeat, in case the first call died half way.
   if (deleting && !(await ref.get()).exists) await db.recursiveDelete(ref);

@@ -1,5 +1,5 @@
 // A session document is a checkpoint: the whole session as of its `asOf`. A result touches only its
-// match document, so that courts never wait for each other and listeners download one match.
+// match document, so that listeners on a poor line download one match and not the schedule.
 import { FieldValue } from 'firebase-admin/firestore';
 import differenceBy from 'lodash/differenceBy.js';
 import isEqual from 'lodash/isEqual.js';

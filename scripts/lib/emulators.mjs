@@ -60,6 +60,8 @@ const launch = folder => {
     env: {
       ...process.env,
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      // Otherwise each simultaneous call gets a process of its own, where it cannot take turns.
+      FUNCTIONS_EMULATOR_PARALLEL: '1',
       METADATA_SERVER_DETECTION: 'none',
       NO_UPDATE_NOTIFIER: '1',
       TMPDIR: folder,
