@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
@@ -47,9 +48,17 @@ const TabBar = ({ state, navigation, insets }) => (
   </View>
 );
 
+/** In a browser, the controls of a tab that is out of sight would still take the keyboard. */
+const Scene = ({ children }) => (
+  <View inert={!useIsFocused()} style={layout.fill}>
+    {children}
+  </View>
+);
+
 /** What both of the app's tab navigators are given. */
 export const TAB_NAVIGATOR = {
   tabBar: props => <TabBar {...props} />,
+  screenLayout: ({ children }) => <Scene>{children}</Scene>,
   screenOptions: { headerShown: false },
 };
 
