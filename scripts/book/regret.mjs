@@ -8,7 +8,7 @@ import { isClubSize } from '../../bench/schedule/sizes.mjs';
 import { LIMITS } from '../../src/domain/limits.js';
 import { defaultRounds } from '../../src/domain/schedule/index.js';
 
-const FLAWS = { partners: 40, partnersTwiceRunning: 6, opponents: 4, openingOpponents: 1 };
+const FLAWS = { partners: 60, partnersTwiceRunning: 10, opponents: 6, openingOpponents: 1 };
 /** The search steps whose wait counts as much as the smallest flaw. */
 export const STEPS_PER_FLAW = 5e5;
 /** For a schedule that most runs of the baseline beat. */

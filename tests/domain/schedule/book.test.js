@@ -54,7 +54,7 @@ test('opponents are spread evenly over the club grid, whenever the evening ends'
   expect(sumBy(survey(8), 'partners')).toBe(0);
 });
 
-test.each([4, 5, 8, 9, 12, 16, 17, 20, 21, 24, 25, 28, 29, 32])(
+test.each([4, 5, 8, 9, 12, 13, 16, 17, 20, 21, 24, 25, 28, 29, 32])(
   '%i players on full courts face nobody more than twice',
   players => {
     expect(describeFairness(start(rotating({ players, courts: 8 }))).mostOpposed).toBe(2);
