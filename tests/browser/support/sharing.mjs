@@ -15,6 +15,7 @@ export class SharingPhone extends Phone {
   restoreServer = () => this.page.unroute(isServer);
 
   synced = () => expect(this.text('Pending sync')).toHaveCount(0, SERVER_REPLY);
+  toastGone = () => expect(this.text(/^Saved:/)).toHaveCount(0);
   notice = () => this.page.getByRole('alert').filter({ has: this.page.getByRole('button') });
 
   async code() {
