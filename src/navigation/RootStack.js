@@ -1,5 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useDeferredValue } from 'react';
+import { useSelector } from 'react-redux';
+import { selectHistoryLoaded } from '../features/history/historySelectors';
 import HistoryScreen from '../features/history/screens/HistoryScreen';
 import PastSessionScreen from '../features/history/screens/PastSessionScreen';
 import PlayerTrendScreen from '../features/history/screens/PlayerTrendScreen';
@@ -15,13 +18,17 @@ import { TAB_NAVIGATOR } from './TabBar';
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 
-const MainTabs = () => (
-  <Tabs.Navigator {...TAB_NAVIGATOR}>
-    <Tabs.Screen name="Home" component={ActiveSessionsScreen} />
-    <Tabs.Screen name="Players" component={RosterScreen} />
-    <Tabs.Screen name="History" component={HistoryScreen} />
-  </Tabs.Navigator>
-);
+const MainTabs = () => {
+  // History is drawn in the background once it has been read, so that it opens at once.
+  const lazy = !useDeferredValue(useSelector(selectHistoryLoaded), false);
+  return (
+    <Tabs.Navigator {...TAB_NAVIGATOR}>
+      <Tabs.Screen name="Home" component={ActiveSessionsScreen} />
+      <Tabs.Screen name="Players" component={RosterScreen} />
+      <Tabs.Screen name="History" component={HistoryScreen} options={{ lazy }} />
+    </Tabs.Navigator>
+  );
+};
 
 const RootStack = () => (
   <Stack.Navigator screenOptions={{ headerShown: false }}>

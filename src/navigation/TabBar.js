@@ -48,11 +48,9 @@ const TabBar = ({ state, navigation, insets }) => (
   </View>
 );
 
-/** In a browser, the controls of a tab that is out of sight would still take the keyboard. */
+/** A phone detaches a tab that is out of sight. A browser would still paint it and give it focus. */
 const Scene = ({ children }) => (
-  <View inert={!useIsFocused()} style={layout.fill}>
-    {children}
-  </View>
+  <View style={[layout.fill, !useIsFocused() && styles.detached]}>{children}</View>
 );
 
 /** What both of the app's tab navigators are given. */
@@ -70,6 +68,7 @@ const styles = StyleSheet.create({
     borderTopColor: color.line,
     backgroundColor: color.card,
   },
+  detached: { contentVisibility: 'hidden' },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
   mark: { width: 18, height: 3, borderRadius: radius.round },
   markOn: { backgroundColor: color.accent },

@@ -57,7 +57,7 @@ const OverlayHost = ({ children }) => {
       </Modal>
       <View style={styles.front}>
         {dialog && <AppDialog {...dialog} />}
-        {toast && <Toast key={toast} text={toast} />}
+        <Toast news={toast} />
       </View>
     </>
   );

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,11 +9,15 @@ import { showToast } from './overlays';
 const TOAST_MS = 3000;
 
 /** Brief news. It lies over the screen's title, where it hides no control. */
-const Toast = ({ text }) => {
+const Toast = ({ news }) => {
   const { top } = useSafeAreaInsets();
+  // What it tells of is drawn first.
+  const text = useDeferredValue(news);
+  if (!text) return null;
   return (
     <View style={[styles.dock, { marginTop: top }]}>
       <Snackbar
+        key={text}
         visible
         duration={TOAST_MS}
         onDismiss={() => showToast(null)}

@@ -1,5 +1,6 @@
+import pick from 'lodash/pick';
 import { useMemo, useRef } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { namerOf } from '../../domain';
 import { selectSession } from './sessionsSlice';
 
@@ -10,6 +11,13 @@ export const useSession = sessionId => {
   if (session) last.current = session;
   return last.current;
 };
+
+/** What names a session, for parts that a result need not redraw. Empty once it is deleted. */
+export const useHeading = sessionId =>
+  useSelector(
+    state => pick(selectSession(state, sessionId), ['name', 'mode', 'pairing', 'status']),
+    shallowEqual,
+  );
 
 export const useNamer = ({ entrants, pairs }) =>
   useMemo(() => namerOf({ entrants, pairs }), [entrants, pairs]);

@@ -9,22 +9,22 @@ import { layout } from '../../../theme/theme';
 import { formatKind } from '../../../utils/format';
 import Progress from '../../session/components/Progress';
 import { selectIsOrganizer } from '../../session/sessionsSlice';
-import { useSession } from '../../session/useSession';
+import { useHeading } from '../../session/useSession';
 import SyncBadge from '../../sharing/components/SyncBadge';
 
 const SessionCard = ({ sessionId }) => {
   const navigation = useNavigation();
-  const session = useSession(sessionId);
+  const heading = useHeading(sessionId);
   const organizer = useSelector(state => selectIsOrganizer(state, sessionId));
   return (
     <Card onPress={() => navigation.navigate('Session', { sessionId })}>
-      <Txt kind="heading">{session.name}</Txt>
+      <Txt kind="heading">{heading.name}</Txt>
       <View style={layout.wrap}>
         <Badge text={organizer ? 'Organizer' : 'Joined'} />
         <SyncBadge sessionId={sessionId} />
-        <Txt tone="muted">{formatKind(session)}</Txt>
+        <Txt tone="muted">{formatKind(heading)}</Txt>
       </View>
-      <Progress matches={session.matches} />
+      <Progress sessionId={sessionId} />
     </Card>
   );
 };

@@ -2,9 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import Txt from '../../../components/Txt';
 import { progressOf } from '../../../domain';
 import { color, layout, radius, textScale } from '../../../theme/theme';
+import { useSession } from '../useSession';
 
-const Progress = ({ matches }) => {
-  const { done, total, remaining } = progressOf(matches);
+const Progress = ({ sessionId }) => {
+  const { done, total, remaining } = progressOf(useSession(sessionId).matches);
   return (
     <View style={layout.row}>
       <View

@@ -12,13 +12,14 @@ import LeaveButton from '../../sharing/components/LeaveButton';
 import SharingBar from '../../sharing/components/SharingBar';
 import OrganizerMenu from '../components/OrganizerMenu';
 import Progress from '../components/Progress';
-import { selectIsOrganizer, selectSession } from '../sessionsSlice';
+import { selectIsOrganizer } from '../sessionsSlice';
+import { useHeading } from '../useSession';
 
 const SessionScreen = ({ navigation, route }) => {
   const { sessionId } = route.params;
-  const session = useSelector(state => selectSession(state, sessionId));
+  const { name, status } = useHeading(sessionId);
   const organizer = useSelector(state => selectIsOrganizer(state, sessionId));
-  const gone = !session;
+  const gone = !status;
 
   useEffect(() => {
     if (!gone) return;
@@ -38,10 +39,10 @@ const SessionScreen = ({ navigation, route }) => {
   );
 
   return (
-    <Screen tabbed title={session.name} actions={actions}>
+    <Screen tabbed title={name} actions={actions}>
       <View style={styles.status}>
         <SharingBar sessionId={sessionId} />
-        {session.status === 'finished' && (
+        {status === 'finished' && (
           <Banner icon="lock-outline" tone="good" text="This session is finished and read-only">
             <Button
               kind="quiet"
@@ -50,7 +51,7 @@ const SessionScreen = ({ navigation, route }) => {
             />
           </Banner>
         )}
-        <Progress matches={session.matches} />
+        <Progress sessionId={sessionId} />
       </View>
       <SessionTabs sessionId={sessionId} />
     </Screen>
