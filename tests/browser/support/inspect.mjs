@@ -26,7 +26,11 @@ const layoutFaults = () => {
   ).filter(element => Math.min(element.offsetWidth, element.offsetHeight) < 44);
   const clipped = all('div[dir=auto], h1, h2').filter(element => {
     const { left, right } = element.getBoundingClientRect();
-    return left < 0 || right > innerWidth + 0.5 || element.scrollWidth > element.clientWidth + 1;
+    // The space at which a line wraps hangs outside it, and counts as overflow.
+    const space = parseFloat(getComputedStyle(element).fontSize) * 0.4;
+    return (
+      left < 0 || right > innerWidth + 0.5 || element.scrollWidth > element.clientWidth + space
+    );
   });
   return [...small.map(describe('Small target')), ...clipped.map(describe('Clipped'))];
 };
