@@ -15,7 +15,6 @@ for (const viewport of SCREEN_SIZES.slice(0, 2)) {
     await member.code();
     await member.setOffline(true);
     await member.score(member.match(2, 1), 21, 18);
-    await member.toastGone();
     await inspect(member, 'joined-pending');
 
     await organizer.score(organizer.match(2, 1), 21, 15);

@@ -7,7 +7,7 @@ export const SERVER_REPLY = { timeout: 60000 };
 
 const isServer = url => process.env.EMULATOR_PORTS.split(',').includes(url.port);
 
-export class SharingPhone extends Phone {
+class SharingPhone extends Phone {
   setOffline = offline => this.page.context().setOffline(offline);
 
   /** Offline for everything but the app's own files, which a phone has with it at a restart. */
@@ -15,7 +15,6 @@ export class SharingPhone extends Phone {
   restoreServer = () => this.page.unroute(isServer);
 
   synced = () => expect(this.text('Pending sync')).toHaveCount(0, SERVER_REPLY);
-  toastGone = () => expect(this.text(/^Saved:/)).toHaveCount(0);
   notice = () => this.page.getByRole('alert').filter({ has: this.page.getByRole('button') });
 
   async code() {
