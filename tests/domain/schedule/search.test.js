@@ -56,6 +56,6 @@ test('the search still finds what it found when the book was built', () => {
     { players: 27, courts: 6, split: true },
   ].map(size => runSteps(searchDesign(size, 26)).lineUps);
   expect(createHash('sha1').update(String(found)).digest('hex')).toBe(
-    'd145ca67f2fa29f2e07b7697e81d0fc0b0b1a0df',
+    'c73e959e86ce415b9d6fccb366a52ad3793b062a',
   );
 });

@@ -8,8 +8,8 @@ import { planRota } from './rota.js';
 // the work of weighing one player for one seat.
 const CLUB_SIZE = 24;
 /** With overtime, about 200 ms of interpreted work for a club, rising to 1 s for 48 players. */
-const CLUB_STEPS = 1.8e6;
-const STEPS_PER_EXTRA_PLAYER = 0.3e6;
+const CLUB_STEPS = 1.3e6;
+const STEPS_PER_EXTRA_PLAYER = 0.27e6;
 /** The share that may be added while a partnership repeats that might not have to. */
 const OVERTIME = 0.5;
 
