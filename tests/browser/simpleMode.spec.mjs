@@ -49,6 +49,17 @@ test('the preview names courts that stay empty, and starts the schedule last shu
   expect(await phone.schedule()).toEqual(second);
 });
 
+test('Shuffle changes the order in which fixed pairs meet', async ({ phone }) => {
+  await phone.fillForm({ pairs: 16, courts: 8 });
+  await phone.tap('Generate');
+  await phone.sees('Every two pairs meet once');
+  const opening = async () =>
+    (await phone.find('group', /^Round 1,/).allTextContents()).slice(0, 6);
+  const first = await opening();
+  await phone.tap('Shuffle');
+  await expect.poll(opening).not.toEqual(first);
+});
+
 test('a count out of range is explained beside its field', async ({ phone }) => {
   await phone.fillForm({ players: 25 });
   await phone.tap('Generate');

@@ -1,3 +1,4 @@
+import shuffle from 'lodash/shuffle';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -21,9 +22,11 @@ const PreviewScreen = ({ navigation, route: { params } }) => {
   const session = useMemo(() => ({ ...params.session, matches }), [params.session, matches]);
   const rounds = useMemo(() => roundsOf(session), [session]);
 
-  const shuffle = async () => {
+  const drawAgain = async () => {
     setBusy(true);
-    setMatches((await planMatches(params.session)).matches);
+    // Fixed pairs meet in the order in which they are given.
+    const drawn = await planMatches({ ...params.session, pairs: shuffle(session.pairs) });
+    setMatches(drawn.matches);
     setBusy(false);
   };
 
@@ -48,7 +51,7 @@ const PreviewScreen = ({ navigation, route: { params } }) => {
           kind="plain"
           icon="shuffle-variant"
           busy={busy}
-          onPress={shuffle}
+          onPress={drawAgain}
           style={layout.fill}
         />
         <Button title="Start" disabled={busy} onPress={start} style={layout.fill} />
