@@ -38,7 +38,8 @@ await check('npm run lint');
 await runJest('--selectProjects unit android ios');
 await ensureBrowser();
 const emulators = await startEmulators();
-await runJest('--runInBand --selectProjects server', emulators.env);
+// A closed Firestore client can hold a retry timer for a minute.
+await runJest('--runInBand --forceExit --selectProjects server', emulators.env);
 await runBrowserTests(emulators.env);
 await emulators.stop();
 
