@@ -16,12 +16,15 @@ const SCREENS = {
   Players: memo(EntrantsScreen),
 };
 
-/** A tab that is out of sight is drawn just after the one in sight, so it is ready when chosen. */
-const SessionTab = ({ sessionId, Content }) => {
+/**
+ * A tab that is out of sight is drawn just after the one in sight, so it is ready when chosen. Once
+ * drawn, a `prompt` one keeps in step.
+ */
+const SessionTab = ({ sessionId, Content, prompt }) => {
   const session = useSession(sessionId);
   const selfId = useSelector(state => selectSelf(state, sessionId));
   const lagging = useDeferredValue(session, null);
-  const shown = useIsFocused() ? session : lagging;
+  const shown = useIsFocused() || (prompt && lagging) ? session : lagging;
   return shown && <Content session={shown} selfId={selfId} />;
 };
 
@@ -29,7 +32,7 @@ const SessionTabs = ({ sessionId }) => (
   <Tabs.Navigator {...TAB_NAVIGATOR} backBehavior="none">
     {Object.entries(SCREENS).map(([name, Content]) => (
       <Tabs.Screen key={name} name={name} options={{ lazy: false }}>
-        {() => <SessionTab sessionId={sessionId} Content={Content} />}
+        {() => <SessionTab sessionId={sessionId} Content={Content} prompt={name === 'Ranking'} />}
       </Tabs.Screen>
     ))}
   </Tabs.Navigator>

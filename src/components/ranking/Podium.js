@@ -23,18 +23,12 @@ const Step = ({ rank, rows, figure, onPress }) => {
     >
       {rank === 1 && <Icon name="crown" tone={tone} />}
       <View style={styles.faces}>
-        {shown.map(row => (
-          <Avatar
-            key={row.id}
-            name={row.label}
-            width={rows.length > 1 ? 30 : 52}
-            tone={tone}
-            ringed
-          />
+        {shown.map((row, at) => (
+          <Avatar key={at} name={row.label} width={rows.length > 1 ? 30 : 52} tone={tone} ringed />
         ))}
       </View>
-      {shown.map(row => (
-        <Txt key={row.id} kind="label" centered numberOfLines={2} style={styles.name}>
+      {shown.map((row, at) => (
+        <Txt key={at} kind="label" centered numberOfLines={2} style={styles.name}>
           {row.label}
         </Txt>
       ))}

@@ -20,6 +20,8 @@ const LiveRankingScreen = ({ session, selfId }) => {
   return (
     <List
       data={rows}
+      // By place, so that a new order rewrites rows and makes none.
+      keyExtractor={(row, place) => String(place)}
       renderItem={({ item }) => (
         <RankingRow row={item} marked={item.entrantIds.includes(selfId)} onPress={openRow} />
       )}
