@@ -78,4 +78,4 @@ test('6 clients and 500 operations on failing lines end equal, with no score los
   }
   expect(standing.size).toBeGreaterThan(20);
   expect(logs.flatMap(log => [...log.told]).length).toBeGreaterThan(20);
-}, 300000);
+});

@@ -14,7 +14,8 @@ import { plannedChange, plannedSession } from '../../store/support/sessions';
 import { SETTINGS } from './emulators';
 import { openLine } from './line';
 
-const PATIENCE_MS = 50000;
+// Longer than Firestore's longest wait before it reconnects.
+const PATIENCE_MS = 150000;
 const devices = new Set();
 
 export const until = async check => {
