@@ -37,7 +37,6 @@ test('a crash keeps the data, and its report holds no name, ID or uid', async ({
   const secrets = [...NAMES, 'Club night', id, code, ownerUid];
   await phone.score(phone.match(1, 1), 21, 15);
   await phone.synced();
-  await phone.toastGone();
 
   // An unhandled error, and then one in drawing: the result sheet normalizes what is typed.
   await phone.page.evaluate(message => {
