@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { color, radius, space } from '../../theme/theme';
+import { color, radius, space, textScale } from '../../theme/theme';
 import { formatRecord } from '../../utils/format';
 import Avatar from '../Avatar';
 import Icon from '../Icon';
@@ -28,7 +28,14 @@ const Step = ({ rank, rows, figure, onPress }) => {
         ))}
       </View>
       {shown.map((row, at) => (
-        <Txt key={at} kind="label" centered numberOfLines={2} style={styles.name}>
+        <Txt
+          key={at}
+          kind="label"
+          centered
+          numberOfLines={2}
+          maxFontSizeMultiplier={textScale.bar}
+          style={styles.name}
+        >
           {row.label}
         </Txt>
       ))}

@@ -3,7 +3,7 @@ import Card from '../../../../components/Card';
 import Icon from '../../../../components/Icon';
 import Txt from '../../../../components/Txt';
 import { momentumOf } from '../../../../domain';
-import { color, layout, space } from '../../../../theme/theme';
+import { color, layout, space, textScale } from '../../../../theme/theme';
 import { formatRate } from '../../../../utils/format';
 
 const VERDICTS = {
@@ -37,10 +37,10 @@ const Verdict = ({ trend }) => {
   return (
     <Card style={styles.card}>
       <View accessible role="group" aria-label={`Overall win rate: ${rate}`} style={styles.overall}>
-        <Txt kind="figure" tone="accent">
+        <Txt maxFontSizeMultiplier={textScale.bar} kind="figure" tone="accent">
           {rate}
         </Txt>
-        <Txt kind="caption" tone="muted">
+        <Txt maxFontSizeMultiplier={textScale.bar} kind="caption" tone="muted">
           Overall win rate
         </Txt>
       </View>
