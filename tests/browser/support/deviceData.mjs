@@ -26,7 +26,9 @@ export const loadDevice = async (phone, entries) => {
   const { page } = phone;
   const app = page.url();
   const blank = new URL('/closed', app).href;
-  await page.route(blank, route => route.fulfill({ contentType: 'text/html', body: '' }));
+  // A page with no icon makes the browser ask for one, and log that it is missing.
+  const body = '<link rel="icon" href="data:,">';
+  await page.route(blank, route => route.fulfill({ contentType: 'text/html', body }));
   await page.goto(blank);
   await page.evaluate(exchange, entries);
   await page.unroute(blank);
