@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ROLES } from '../domain';
 import { color, layout, space } from '../theme/theme';
 import { formatScore, formatSide } from '../utils/format';
 import Badge from './Badge';
 import Card from './Card';
 import Txt from './Txt';
 
-const ROLES = ['back', 'front'];
 const BADGES = {
   inProgress: { text: 'In progress', tone: 'bad', dot: true },
   done: { text: 'Done', tone: 'good' },

@@ -1,3 +1,6 @@
+/** Under a position split, the roles of a side's two places. */
+export const ROLES = ['back', 'front'];
+
 export const isDone = match => match.state === 'done';
 export const isStarted = match => match.state !== 'scheduled';
 export const playersOf = match => [...match.sideA, ...match.sideB];

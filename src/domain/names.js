@@ -25,6 +25,14 @@ export const searchKey = text =>
     .replace(/[\u0300-\u036f]/g, '')
     .replace(KATAKANA, kana => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA));
 
+const searchKeys = new WeakMap();
+
+/** The `searchKey` of a record's name, worked out once. */
+export const searchKeyOf = named => {
+  if (!searchKeys.has(named)) searchKeys.set(named, searchKey(named.name));
+  return searchKeys.get(named);
+};
+
 export const initialOf = name => splitGraphemes(name).next().value?.toUpperCase() ?? '';
 
 const fits = (text, most) =>

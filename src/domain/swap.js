@@ -1,8 +1,6 @@
 import sortBy from 'lodash/sortBy.js';
-import { isStarted, playersOf, playsIn } from './matches.js';
+import { isStarted, playersOf, playsIn, ROLES } from './matches.js';
 import { isAway, newMatch } from './schedule/index.js';
-
-const ROLES = ['back', 'front'];
 
 const roleIn = (match, entrantId) => ROLES[playersOf(match).indexOf(entrantId) % 2];
 const canPlay = ({ position }, role) => !ROLES.includes(position) || position === role;

@@ -5,14 +5,13 @@ import { formatRecord } from '../../utils/format';
 import Avatar from '../Avatar';
 import Icon from '../Icon';
 import Txt from '../Txt';
-
-export const MEDALS = { 1: 'gold', 2: 'silver', 3: 'bronze' };
+import { medalOf } from './medals';
 
 const STEP_HEIGHTS = { 1: 56, 2: 44, 3: 32 };
 const NAMES_SHOWN = 3;
 
 const Step = ({ rank, rows, figure, onPress }) => {
-  const tone = MEDALS[rank];
+  const tone = medalOf(rows[0]);
   const shown = rows.slice(0, NAMES_SHOWN);
   return (
     <Pressable
@@ -57,10 +56,7 @@ const Step = ({ rank, rows, figure, onPress }) => {
  * below say it all aloud, and do what `onPress` does.
  */
 const Podium = ({ rows, figure = formatRecord, onPress }) => {
-  const placed = groupBy(
-    rows.filter(row => MEDALS[row.rank] && row.winRate !== null),
-    'rank',
-  );
+  const placed = groupBy(rows.filter(medalOf), 'rank');
   const ranks = [2, 1, 3].filter(rank => placed[rank]);
   if (!ranks.length) return null;
   return (

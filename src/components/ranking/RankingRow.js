@@ -6,7 +6,7 @@ import { formatDiff, formatRate, formatRecord } from '../../utils/format';
 import Avatar from '../Avatar';
 import Card from '../Card';
 import Txt from '../Txt';
-import { MEDALS } from './Podium';
+import { medalOf } from './medals';
 
 const TIE_BREAKS = {
   wins: 'Ahead on wins',
@@ -22,7 +22,7 @@ const RankingRow = ({ row, marked, onPress }) => {
     formatRate(row.winRate),
     formatDiff(row.pointDiff),
   ];
-  const medal = row.winRate !== null && MEDALS[row.rank];
+  const medal = medalOf(row);
   const reason = TIE_BREAKS[row.tieBreak];
   const spoken = [`Rank ${row.rank}`, row.label, record, ...pills, reason].filter(Boolean);
   return (

@@ -1,12 +1,5 @@
 import sortBy from 'lodash/sortBy.js';
-import { searchKey } from '../names.js';
-
-const keys = new WeakMap();
-
-const keyOf = named => {
-  if (!keys.has(named)) keys.set(named, searchKey(named.name));
-  return keys.get(named);
-};
+import { searchKey, searchKeyOf } from '../names.js';
 
 /**
  * What `query` finds: the `players` it names, closest first, and the `summaries` that it names or
@@ -15,10 +8,10 @@ const keyOf = named => {
 export const searchHistory = (summaries, people, query) => {
   const wanted = searchKey(query);
   if (!wanted) return { players: [], summaries };
-  const isNamed = named => keyOf(named).includes(wanted);
+  const isNamed = named => searchKeyOf(named).includes(wanted);
   const players = sortBy([...people.values()].filter(isNamed), [
-    player => !keyOf(player).startsWith(wanted),
-    keyOf,
+    player => !searchKeyOf(player).startsWith(wanted),
+    searchKeyOf,
   ]);
   const ids = new Set(players.map(player => player.id));
   const isFound = summary => isNamed(summary) || summary.rows.some(row => ids.has(row.playerId));

@@ -1,6 +1,6 @@
 import { createSelector, createSlice, nanoid } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy';
-import { nameKey, searchKey } from '../../domain';
+import { nameKey, searchKey, searchKeyOf } from '../../domain';
 
 /** Players by id. A deleted player stays, marked, since history refers to them. */
 const rosterSlice = createSlice({
@@ -24,13 +24,6 @@ export const newPlayer = (name, position = 'either') => ({
   createdAt: Date.now(),
   deleted: false,
 });
-
-const searchKeys = new WeakMap();
-
-const searchKeyOf = player => {
-  if (!searchKeys.has(player)) searchKeys.set(player, searchKey(player.name));
-  return searchKeys.get(player);
-};
 
 export const searchPlayers = (players, query) => {
   const wanted = searchKey(query);

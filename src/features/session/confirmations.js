@@ -4,7 +4,7 @@ import { countedMatches } from '../../utils/format';
 import { deleteSession, finishSession } from './sessionActions';
 
 /** A thunk that asks first, and resolves to whether the user agreed. */
-const confirmed = (question, action) => async dispatch => {
+export const confirmed = (question, action) => async dispatch => {
   const agreed = await ask(question);
   if (agreed) dispatch(action);
   return agreed;

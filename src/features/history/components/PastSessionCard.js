@@ -3,12 +3,13 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Captioned from '../../../components/Captioned';
 import Card from '../../../components/Card';
+import { medalOf } from '../../../components/ranking/medals';
 import Txt from '../../../components/Txt';
 import { finalStandings } from '../../../domain';
 import { color, layout, radius, size, space, textScale } from '../../../theme/theme';
 import { formatDate, formatRecord } from '../../../utils/format';
 import { formatOrdinal, formatTurnout } from '../wording';
-import RankMark, { medalOf } from './RankMark';
+import RankMark from './RankMark';
 
 // Three, and room for one shared rank.
 const MOST_LINES = 4;

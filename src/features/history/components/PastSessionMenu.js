@@ -1,20 +1,21 @@
 import { useDispatch } from 'react-redux';
 import MenuItem from '../../../components/MenuItem';
-import { ask, closeSheet } from '../../../components/overlay/overlays';
+import { closeSheet } from '../../../components/overlay/overlays';
 import Sheet from '../../../components/overlay/Sheet';
-import { confirmDelete } from '../../session/confirmations';
+import { confirmDelete, confirmed } from '../../session/confirmations';
 import { summaryRemoved } from '../historySlice';
 import ExportItems from '../transfer/ExportItems';
 
-const confirmRemove = sessionId => async dispatch => {
-  const agreed = await ask({
-    title: 'Remove from your history?',
-    message: 'Its results leave every trend and table on this phone. The others keep theirs.',
-    action: 'Remove',
-    danger: true,
-  });
-  if (agreed) dispatch(summaryRemoved(sessionId));
-};
+const confirmRemove = sessionId =>
+  confirmed(
+    {
+      title: 'Remove from your history?',
+      message: 'Its results leave every trend and table on this phone. The others keep theirs.',
+      action: 'Remove',
+      danger: true,
+    },
+    summaryRemoved(sessionId),
+  );
 
 const PastSessionMenu = ({ summary }) => {
   const dispatch = useDispatch();

@@ -1,10 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { MEDALS } from '../../../components/ranking/Podium';
+import { medalOf } from '../../../components/ranking/medals';
 import Txt from '../../../components/Txt';
 import { color, font, space } from '../../../theme/theme';
-
-/** The colour of a row's medal, if it has one. Nobody gets one without playing. */
-export const medalOf = ({ rank, winRate }) => (winRate === null ? undefined : MEDALS[rank]);
 
 /** A rank, on a disc of its medal's colour. */
 const RankMark = ({ row }) => {
