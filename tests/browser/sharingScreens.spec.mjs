@@ -1,7 +1,7 @@
 import { HARD_NAMES, inspect, SCREEN_SIZES } from './support/inspect.mjs';
 import { expect, SERVER_REPLY, test } from './support/sharing.mjs';
 
-for (const viewport of SCREEN_SIZES.slice(0, 2)) {
+for (const viewport of SCREEN_SIZES) {
   test(`the sharing screens are sound at ${viewport.width} wide`, async ({ newPhone }) => {
     const [organizer, member] = [await newPhone(), await newPhone({ viewport })];
     await organizer.addPlayers(HARD_NAMES);
